@@ -1,0 +1,21 @@
+CREATE TABLE accounts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Lowercased by the application.
+  email text NOT NULL UNIQUE,
+  password_hash text NOT NULL,
+  display_name text NOT NULL,
+  institution text,
+  bio text,
+  plan text NOT NULL DEFAULT 'free' CHECK (plan IN ('free', 'instructor', 'associate', 'professor')),
+  -- NULL means that the plan does not expire.
+  plan_expires_at timestamptz,
+  created_at timestamptz NOT NULL
+);
+
+CREATE TABLE auth_tokens (
+  token_hash text COLLATE "C" PRIMARY KEY,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON auth_tokens (account_id);
+CREATE INDEX ON auth_tokens (expires_at);

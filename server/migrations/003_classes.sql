@@ -1,0 +1,50 @@
+CREATE TABLE classes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  name text NOT NULL,
+  term text,
+  join_code text NOT NULL UNIQUE,
+  default_mode text NOT NULL DEFAULT 'in_class' CHECK (default_mode IN ('in_class', 'online', 'hybrid')),
+  time_zone text NOT NULL,
+  external_id_type text NOT NULL DEFAULT 'institution'
+    CHECK (external_id_type IN ('institution', 'email', 'canvas')),
+  archived boolean NOT NULL DEFAULT false,
+  -- Set while the class is restorable from cloud backup.
+  deleted_at timestamptz,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON classes (owner_id);
+
+CREATE TABLE class_assistants (
+  class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (class_id, account_id)
+);
+CREATE INDEX ON class_assistants (account_id);
+
+CREATE TABLE students (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+  external_id text COLLATE "und-x-icu" NOT NULL,
+  name text COLLATE "und-x-icu" NOT NULL,
+  email text,
+  username text,
+  status text NOT NULL DEFAULT 'enrolled' CHECK (status IN ('enrolled', 'removed')),
+  time_multiplier real NOT NULL DEFAULT 1 CHECK (time_multiplier IN (1, 1.5, 2)),
+  account_id uuid REFERENCES accounts ON DELETE SET NULL,
+  linked_at timestamptz,
+  enrolled_at timestamptz NOT NULL,
+  UNIQUE (account_id, class_id)
+);
+CREATE UNIQUE INDEX students_external_id_key ON students (class_id, lower(external_id));
+
+CREATE TABLE enrollment_requests (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  external_id text,
+  created_at timestamptz NOT NULL,
+  UNIQUE (account_id, class_id)
+);
+CREATE INDEX ON enrollment_requests (class_id);

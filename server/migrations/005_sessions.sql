@@ -1,0 +1,39 @@
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+  activity_id uuid REFERENCES activities ON DELETE SET NULL,
+  mode text NOT NULL CHECK (mode IN ('in_class', 'online', 'hybrid')),
+  late_after_min integer NOT NULL CHECK (late_after_min >= 0),
+  qr_secret bytea NOT NULL,
+  started_at timestamptz NOT NULL,
+  -- NULL while the session is live.
+  ended_at timestamptz
+);
+CREATE INDEX ON sessions (class_id, started_at);
+CREATE INDEX ON sessions (activity_id) WHERE activity_id IS NOT NULL;
+CREATE UNIQUE INDEX sessions_live_class_key ON sessions (class_id) WHERE ended_at IS NULL;
+
+CREATE TABLE attendance_records (
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  student_id uuid NOT NULL REFERENCES students ON DELETE CASCADE,
+  account_id uuid REFERENCES accounts ON DELETE SET NULL,
+  status text NOT NULL CHECK (status IN ('present', 'late', 'absent', 'excused')),
+  -- NULL for an automatic absence.
+  method text CHECK (method IN ('qr', 'code', 'manual')),
+  checked_in_at timestamptz,
+  installation_id text,
+  note text,
+  PRIMARY KEY (session_id, student_id),
+  UNIQUE (account_id, session_id)
+);
+CREATE INDEX ON attendance_records (student_id);
+
+CREATE TABLE pending_check_ins (
+  request_id uuid NOT NULL REFERENCES enrollment_requests ON DELETE CASCADE,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  method text NOT NULL CHECK (method IN ('qr', 'code')),
+  checked_in_at timestamptz NOT NULL,
+  installation_id text,
+  PRIMARY KEY (request_id, session_id)
+);
+CREATE INDEX ON pending_check_ins (session_id);

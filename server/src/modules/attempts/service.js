@@ -1,0 +1,27 @@
+import { ApiError } from "../../lib/errors.js";
+import { addMilliseconds, MS_PER_SECOND } from "../../lib/time.js";
+import { decrementCounter, incrementCounter } from "./repository.js";
+
+export function createRateLimitError(retryAfterMs) {
+  const retryAfterSeconds = Math.ceil(retryAfterMs / MS_PER_SECOND);
+  return new ApiError(429, "too_many_attempts", `Rate limit exceeded; retry after ${retryAfterSeconds} s.`, { retryAfterSeconds });
+}
+
+/** Counts one attempt for `key`, and throws 429 beyond `maxAttempts` within `windowMs`. */
+export async function countAttempt({ database, clock }, { key, maxAttempts, windowMs }) {
+  const now = clock.now();
+  const counter = await incrementCounter(database, { key, now, expiresAt: addMilliseconds(now, windowMs) });
+  if (counter.attemptCount > maxAttempts) throw createRateLimitError(counter.expiresAt - now);
+}
+
+/**
+ * Resolves with the result of `verifySecret()`; only a falsy result counts against `limit`.
+ * The attempt is counted first and refunded on success, so concurrent guesses cannot exceed the limit.
+ * Call it outside a transaction.
+ */
+export async function limitFailedAttempts(context, limit, verifySecret) {
+  await countAttempt(context, limit);
+  const result = await verifySecret();
+  if (result) await decrementCounter(context.database, limit.key);
+  return result;
+}

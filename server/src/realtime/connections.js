@@ -1,0 +1,62 @@
+import { ApiError, createNotFoundError } from "../lib/errors.js";
+import { isUuid } from "../lib/formats.js";
+import { getAccountRoom, getRoom, getTokenRoom } from "./rooms.js";
+
+/**
+ * Authenticates sockets by `auth.authToken` and serves their `subscribe` and `unsubscribe` messages.
+ * Both carry `{ resourceType, resourceId }` and are acknowledged with `{ ok, code? }`.
+ */
+export function acceptConnections(io, { context, authorizersByResourceType }) {
+  function getErrorCode(error) {
+    if (error instanceof ApiError) return error.code;
+    context.log.error({ err: error }, "Socket request failed");
+    return "service_unavailable";
+  }
+
+  function parseSubscription(message) {
+    const { resourceType, resourceId } = message ?? {};
+    const isValid = authorizersByResourceType.has(resourceType) && typeof resourceId === "string" && isUuid(resourceId);
+    if (!isValid) throw createNotFoundError();
+    return { resourceType, resourceId };
+  }
+
+  async function joinRoom(socket, { resourceType, resourceId }) {
+    const authorize = authorizersByResourceType.get(resourceType);
+    const { role } = await authorize({ accountId: socket.data.accountId, resourceId });
+    socket.join(getRoom(resourceType, resourceId, role === "student" ? "students" : "staff"));
+  }
+
+  function leaveRoom(socket, { resourceType, resourceId }) {
+    socket.leave(getRoom(resourceType, resourceId, "staff"));
+    socket.leave(getRoom(resourceType, resourceId, "students"));
+  }
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data = await context.authenticateToken(socket.handshake.auth.authToken);
+      next();
+    } catch (error) {
+      next(new Error(getErrorCode(error)));
+    }
+  });
+
+  io.on("connection", (socket) => {
+    socket.join([getAccountRoom(socket.data.accountId), getTokenRoom(socket.data.tokenHash)]);
+
+    // Messages run in order, so `unsubscribe` cannot overtake the `subscribe` before it.
+    let previousResult = Promise.resolve();
+    const createListener = (applySubscription) => async (message, acknowledge) => {
+      previousResult = previousResult
+        .then(() => applySubscription(socket, parseSubscription(message)))
+        .then(
+          () => ({ ok: true }),
+          (error) => ({ ok: false, code: getErrorCode(error) }),
+        );
+      const result = await previousResult;
+      if (typeof acknowledge === "function") acknowledge(result);
+    };
+
+    socket.on("subscribe", createListener(joinRoom));
+    socket.on("unsubscribe", createListener(leaveRoom));
+  });
+}
