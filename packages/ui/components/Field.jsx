@@ -1,0 +1,34 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { StyleSheet, View } from "react-native";
+import { theme } from "../constants/theme";
+import Icon from "./Icon";
+import Row from "./Row";
+import Text from "./Text";
+
+/** Puts `label` above any control, and `error` or `hint` below it. */
+export default function Field({ label, hint, error, children }) {
+  return (
+    <View style={styles.field}>
+      {Boolean(label) && <Text variant="label">{label}</Text>}
+      {children}
+      {Boolean(error) && (
+        <Row gap="xs" role="alert">
+          <Icon
+            icon={CircleAlert}
+            color="danger"
+            size={theme.sizes.smallIcon}
+          />
+          <Text variant="label" color="danger" style={styles.error}>
+            {error}
+          </Text>
+        </Row>
+      )}
+      {Boolean(hint) && !error && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: theme.spacing.sm },
+  error: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import { Children, Fragment } from "react";
+import { StyleSheet } from "react-native";
+import Card from "./Card";
+import Divider from "./Divider";
+
+/** A card of a few rows with dividers between them. */
+export default function ListGroup({ children }) {
+  return (
+    <Card variant="subtle" style={styles.group}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: 0 },
+});

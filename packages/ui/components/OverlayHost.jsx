@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { theme } from "../constants/theme";
+import { useDialogStore } from "../stores/dialogStore";
+import Dialog from "./Dialog";
+import Notice from "./Notice";
+
+function renderToast({ text1, isVisible, hide, props: { tone, action } }) {
+  function handleActionPress() {
+    hide();
+    action.onPress();
+  }
+
+  return (
+    <View aria-hidden={!isVisible} style={styles.toastFrame}>
+      <Notice
+        message={text1}
+        tone={tone}
+        action={
+          action && isVisible
+            ? { label: action.label, onPress: handleActionPress }
+            : undefined
+        }
+        style={[
+          styles.toast,
+          { borderColor: theme.colors[theme.tones[tone].colorName] },
+        ]}
+      />
+    </View>
+  );
+}
+
+const toastConfig = { notice: renderToast };
+
+/** Draws dialogs and toasts above `children`. A dialog is a plain view, so it never competes with a native modal. */
+export default function OverlayHost({ children }) {
+  const dialog = useDialogStore((state) => state.dialog);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <>
+      <View
+        aria-hidden={Boolean(dialog)}
+        collapsable={false}
+        style={styles.content}
+      >
+        {children}
+      </View>
+      {dialog && <Dialog {...dialog} />}
+      <Toast config={toastConfig} topOffset={insets.top + theme.spacing.sm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // Leaves the header's back and action buttons uncovered.
+  toastFrame: {
+    alignSelf: "stretch",
+    marginHorizontal: theme.sizes.touchTarget + theme.spacing.xs,
+  },
+  toast: { borderWidth: theme.borderWidth.thin },
+});

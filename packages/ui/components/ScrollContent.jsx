@@ -1,0 +1,27 @@
+import { ScrollView, StyleSheet } from "react-native";
+import { theme } from "../constants/theme";
+import { useRefreshControl } from "../hooks/useRefreshControl";
+
+/** A padded, scrolling screen body. */
+export default function ScrollContent({ onRefresh, style, children }) {
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, style]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: theme.spacing.md,
+    padding: theme.spacing.lg,
+    paddingBottom: theme.spacing.xxl + theme.spacing.sm,
+  },
+});
