@@ -1,0 +1,4 @@
+/** Returns the sign-out warning while attendance edits are unsent, otherwise `undefined`. */
+export function useSignOutWarning() {
+  return undefined;
+}

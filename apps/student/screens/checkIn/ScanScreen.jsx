@@ -1,0 +1,7 @@
+import { Screen, HeaderBar } from "@rostrum/ui";
+import { useTranslation } from "react-i18next";
+
+export default function ScanScreen() {
+  const { t } = useTranslation("app");
+  return <Screen header={<HeaderBar title={t("tabs.scan")} />} />;
+}

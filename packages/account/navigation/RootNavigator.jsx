@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { theme } from "@rostrum/ui";
+import { useSignedInAccount } from "../hooks/useSignedInAccount";
+import SignInScreen from "../screens/SignInScreen";
+import SignUpScreen from "../screens/SignUpScreen";
+
+const Stack = createNativeStackNavigator();
+
+const authScreens = { SignIn: SignInScreen, SignUp: SignUpScreen };
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: theme.colors.brand,
+    background: theme.colors.background,
+  },
+};
+
+/**
+ * Shows the auth stack, or `screens` (components by route name; the first is the initial route) once signed in.
+ * `children` mount beside the signed-in stack, where they can use `useNavigation`.
+ */
+export default function RootNavigator({ screens, children }) {
+  const isSignedIn = Boolean(useSignedInAccount());
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(isSignedIn ? screens : authScreens).map(
+          ([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ),
+        )}
+      </Stack.Navigator>
+      {isSignedIn && children}
+    </NavigationContainer>
+  );
+}
