@@ -2,7 +2,9 @@ import neostandard from "neostandard";
 
 export default [
   ...neostandard({ noStyle: true, noJsx: true }),
-  ...neostandard({ noStyle: true, noJsx: true, env: ["browser"] }).map((config) => ({ ...config, files: ["public/**/*.js"] })),
+  ...neostandard({ noStyle: true, noJsx: true, env: ["browser"] }).map(
+    (config) => ({ ...config, files: ["public/**/*.js"] }),
+  ),
   {
     files: ["src/**", "scripts/**"],
     rules: {
@@ -12,7 +14,8 @@ export default [
           patterns: [
             {
               regex: "\\.\\./(apps|packages|dev|test|bench)/",
-              message: "Production server code imports only server/src and its dependencies.",
+              message:
+                "Production server code imports only server/src and its dependencies.",
             },
           ],
         },

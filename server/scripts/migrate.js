@@ -4,5 +4,9 @@ import { runCommand } from "../src/lib/runCommand.js";
 
 await runCommand(async () => {
   const migrationNames = await migrateDatabase(loadDatabaseUrl());
-  console.log(migrationNames.length > 0 ? `Applied ${migrationNames.join(", ")}.` : "No migration is pending.");
+  console.log(
+    migrationNames.length > 0
+      ? `Applied ${migrationNames.join(", ")}.`
+      : "No migration is pending.",
+  );
 });

@@ -38,15 +38,26 @@ export async function buildApp({ config, clock, mailer, receiptVerifier }) {
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUST_PROXY,
   });
-  app.decorate("context", { config, clock, mailer, receiptVerifier, log: app.log });
+  app.decorate("context", {
+    config,
+    clock,
+    mailer,
+    receiptVerifier,
+    log: app.log,
+  });
   app.addHook("onResponse", logResponse);
 
   await app.register(errors);
   await app.register(validation);
   // Upgrading requests would break the projector page on a server without TLS.
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
   // Any origin is safe because credentials are bearer tokens, never cookies.
-  await app.register(cors, { methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
+  await app.register(cors, {
+    methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
+    maxAge: 7200,
+  });
   await app.register(database);
   await app.register(scheduler);
   await app.register(openApi);

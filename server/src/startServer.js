@@ -8,11 +8,18 @@ const CONNECTION_BACKLOG = 4096;
 export async function startServer(app) {
   const { config, scheduler } = app.context;
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
-    if (err) app.log.fatal({ err }, "Shutting down after an uncaught error");
-    await app.close();
-  });
+  closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger: app.log },
+    async ({ err }) => {
+      if (err) app.log.fatal({ err }, "Shutting down after an uncaught error");
+      await app.close();
+    },
+  );
 
-  await app.listen({ host: config.HOST, port: config.PORT, backlog: CONNECTION_BACKLOG });
+  await app.listen({
+    host: config.HOST,
+    port: config.PORT,
+    backlog: CONNECTION_BACKLOG,
+  });
   scheduler.start();
 }

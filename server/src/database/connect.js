@@ -23,16 +23,20 @@ function mapRows({ fields, rows }) {
 /** `statement` is SQL text, or `{ name, text }` for a prepared statement. Row keys are camelCase. */
 function createQueryMethods(client) {
   function runQuery(statement, values) {
-    const options = typeof statement === "string" ? { text: statement } : statement;
+    const options =
+      typeof statement === "string" ? { text: statement } : statement;
     return client.query({ ...options, values, rowMode: "array" });
   }
 
   return {
-    queryRows: async (statement, values) => mapRows(await runQuery(statement, values)),
+    queryRows: async (statement, values) =>
+      mapRows(await runQuery(statement, values)),
     /** Resolves with the first row, or `undefined`. */
-    queryRow: async (statement, values) => mapRows(await runQuery(statement, values))[0],
+    queryRow: async (statement, values) =>
+      mapRows(await runQuery(statement, values))[0],
     /** Resolves with the affected row count. */
-    execute: async (statement, values) => (await runQuery(statement, values)).rowCount,
+    execute: async (statement, values) =>
+      (await runQuery(statement, values)).rowCount,
   };
 }
 
@@ -46,7 +50,8 @@ export function createPool({ databaseUrl, log, maxConnections }) {
     // JIT compilation takes longer than the aggregate queries that trigger it.
     options: "-c jit=off",
   });
-  const logConnectionError = (error) => log.warn(`PostgreSQL connection failed: ${error.message}`);
+  const logConnectionError = (error) =>
+    log.warn(`PostgreSQL connection failed: ${error.message}`);
   pool.on("error", logConnectionError);
   // The pool's own listener does not cover checked-out clients.
   pool.on("connect", (client) => client.on("error", logConnectionError));
@@ -76,5 +81,9 @@ export function connectDatabase({ databaseUrl, log = console }) {
     }
   }
 
-  return { ...createQueryMethods(pool), runTransaction, close: () => pool.end() };
+  return {
+    ...createQueryMethods(pool),
+    runTransaction,
+    close: () => pool.end(),
+  };
 }

@@ -3,7 +3,15 @@ const FOREIGN_KEY_VIOLATION = "23503";
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
-const SOCKET_ERROR_CODES = ["ECONNREFUSED", "ECONNRESET", "EPIPE", "ETIMEDOUT", "ENOTFOUND", "EAI_AGAIN", "EHOSTUNREACH"];
+const SOCKET_ERROR_CODES = [
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "EPIPE",
+  "ETIMEDOUT",
+  "ENOTFOUND",
+  "EAI_AGAIN",
+  "EHOSTUNREACH",
+];
 // pg raises these errors without a code.
 const CONNECTION_ERROR_MESSAGES = [
   "Connection terminated",
@@ -19,7 +27,9 @@ export function isUniqueViolation(error, constraintName) {
 
 /** True when a write collided with a row that another request inserted or deleted. */
 export function isWriteConflict(error) {
-  return error.code === UNIQUE_VIOLATION || error.code === FOREIGN_KEY_VIOLATION;
+  return (
+    error.code === UNIQUE_VIOLATION || error.code === FOREIGN_KEY_VIOLATION
+  );
 }
 
 /** True when the same statement can succeed on a retry. */

@@ -17,7 +17,8 @@ export function createBatchQueue(processBatch) {
     {
       cache: false,
       // setImmediate lets every request read in this event loop iteration join the batch.
-      batchScheduleFn: (dispatch) => batchInFlight.then(() => setImmediate(dispatch)),
+      batchScheduleFn: (dispatch) =>
+        batchInFlight.then(() => setImmediate(dispatch)),
     },
   );
 

@@ -3,8 +3,16 @@ export function getLoggerOptions(level) {
   return {
     level,
     serializers: {
-      req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
-      err: (error) => ({ type: error.name, code: error.code, message: error.message, stack: error.stack }),
+      req: (request) => ({
+        method: request.method,
+        route: request.routeOptions?.url,
+      }),
+      err: (error) => ({
+        type: error.name,
+        code: error.code,
+        message: error.message,
+        stack: error.stack,
+      }),
     },
   };
 }
@@ -13,6 +21,9 @@ export function getLoggerOptions(level) {
 export function logResponse(request, reply, done) {
   const { statusCode, elapsedTime } = reply;
   const level = statusCode < 400 ? "debug" : "info";
-  request.log[level]({ req: request, statusCode, durationMs: Math.round(elapsedTime) }, "Request completed");
+  request.log[level](
+    { req: request, statusCode, durationMs: Math.round(elapsedTime) },
+    "Request completed",
+  );
   done();
 }

@@ -1,7 +1,11 @@
 export const uuidSchema = { type: "string", format: "uuid" };
 export const dateTimeSchema = { type: "string", format: "date-time" };
 export const dateSchema = { type: "string", format: "date" };
-export const timeZoneSchema = { type: "string", maxLength: 64, format: "time-zone" };
+export const timeZoneSchema = {
+  type: "string",
+  maxLength: 64,
+  format: "time-zone",
+};
 export const emailSchema = { type: "string", maxLength: 254, format: "email" };
 export const booleanSchema = { type: "boolean" };
 export const countSchema = { type: "integer", minimum: 0 };
@@ -10,7 +14,11 @@ export const countSchema = { type: "integer", minimum: 0 };
 export const stringSchema = { type: "string" };
 
 /** A rate or score from 0 to 100, or `null` when its denominator is zero. */
-export const percentSchema = { type: ["number", "null"], minimum: 0, maximum: 100 };
+export const percentSchema = {
+  type: ["number", "null"],
+  minimum: 0,
+  maximum: 100,
+};
 
 export const noContentSchema = { type: "null", description: "No content" };
 

@@ -13,7 +13,10 @@ export function hashToken(token) {
 
 /** Returns a random uppercase code of `length` characters for a user to type. */
 export function generateCode(length) {
-  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+  return Array.from(
+    { length },
+    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
+  ).join("");
 }
 
 export function normalizeCode(code) {

@@ -1,5 +1,8 @@
 import fastifyPlugin from "fastify-plugin";
-import { createAuthenticator, getBearerToken } from "../modules/auth/authenticator.js";
+import {
+  createAuthenticator,
+  getBearerToken,
+} from "../modules/auth/authenticator.js";
 
 /** Sets `receivedAt` on every request, and `accountId` and `tokenHash` unless the route has `config.isPublic`. */
 export default fastifyPlugin(
@@ -14,7 +17,9 @@ export default fastifyPlugin(
     app.addHook("onRequest", async (request) => {
       request.receivedAt = context.clock.now();
       if (request.is404 || request.routeOptions.config.isPublic) return;
-      const { accountId, tokenHash } = await context.authenticateToken(getBearerToken(request));
+      const { accountId, tokenHash } = await context.authenticateToken(
+        getBearerToken(request),
+      );
       request.accountId = accountId;
       request.tokenHash = tokenHash;
     });

@@ -15,7 +15,10 @@ function describeOperation({ schema, url, route }) {
     schema: {
       ...(route.config?.isPublic && { security: [] }),
       ...schema,
-      response: { ...schema.response, default: { description: "Error", $ref: "Error#" } },
+      response: {
+        ...schema.response,
+        default: { description: "Error", $ref: "Error#" },
+      },
     },
   };
 }
@@ -30,7 +33,8 @@ export default fastifyPlugin(
         info: {
           title: "Rostrum API",
           version: "1",
-          description: "The `SocketEvents` schema maps each Socket.IO event name to its payload.",
+          description:
+            "The `SocketEvents` schema maps each Socket.IO event name to its payload.",
         },
         security: [{ authToken: [] }],
         components: {
@@ -43,7 +47,9 @@ export default fastifyPlugin(
       refResolver: { buildLocalReference: (schema) => schema.$id },
       transform: describeOperation,
       transformObject({ openapiObject }) {
-        openapiObject.components.schemas.SocketEvents = defineObject(app.context.realtime.eventSchemas);
+        openapiObject.components.schemas.SocketEvents = defineObject(
+          app.context.realtime.eventSchemas,
+        );
         return openapiObject;
       },
     });

@@ -12,7 +12,10 @@ export default fastifyPlugin(
     await app.register(rateLimit, {
       timeWindow: MS_PER_MINUTE,
       keyGenerator: (request) => request.accountId ?? request.ip,
-      max: (request) => (request.accountId ? MAX_REQUESTS_PER_ACCOUNT : MAX_ANONYMOUS_REQUESTS_PER_ADDRESS),
+      max: (request) =>
+        request.accountId
+          ? MAX_REQUESTS_PER_ACCOUNT
+          : MAX_ANONYMOUS_REQUESTS_PER_ADDRESS,
       addHeadersOnExceeding: {
         "x-ratelimit-limit": false,
         "x-ratelimit-remaining": false,

@@ -2,7 +2,12 @@ import fastifyPlugin from "fastify-plugin";
 import { Server } from "socket.io";
 import { connectAdapter } from "../realtime/adapter.js";
 import { acceptConnections } from "../realtime/connections.js";
-import { DISPLAY_NAMESPACE, getAccountRoom, getRoom, getTokenRoom } from "../realtime/rooms.js";
+import {
+  DISPLAY_NAMESPACE,
+  getAccountRoom,
+  getRoom,
+  getTokenRoom,
+} from "../realtime/rooms.js";
 
 export default fastifyPlugin(
   async (app) => {
@@ -38,24 +43,34 @@ export default fastifyPlugin(
 
       /** Call after the commit. `rooms` is one room name or an array. `payload` is sent unfiltered. */
       emitEvent(rooms, eventName, payload) {
-        if (!eventSchemas[eventName]) throw new Error(`Event "${eventName}" has no schema; call defineEvent.`);
+        if (!eventSchemas[eventName])
+          throw new Error(
+            `Event "${eventName}" has no schema; call defineEvent.`,
+          );
         if (rooms.length > 0) io.to(rooms).emit(eventName, payload);
       },
 
       /** Tells the projector displays of `classId` to refetch their state. */
       notifyDisplays(classId) {
-        displayNamespace.to(getRoom("class", classId, "displays")).emit("display:refresh", {});
+        displayNamespace
+          .to(getRoom("class", classId, "displays"))
+          .emit("display:refresh", {});
       },
 
       /** Removes the accounts' sockets from all rooms; the apps reconnect and are authorized again. */
-      disconnectAccounts: (accountIds) => disconnectRooms(accountIds.map(getAccountRoom)),
-      disconnectTokens: (tokenHashes) => disconnectRooms(tokenHashes.map(getTokenRoom)),
+      disconnectAccounts: (accountIds) =>
+        disconnectRooms(accountIds.map(getAccountRoom)),
+      disconnectTokens: (tokenHashes) =>
+        disconnectRooms(tokenHashes.map(getTokenRoom)),
     };
 
     // Connecting on listen lets scripts build the app without a database.
     let adapterConnection;
     app.server.once("listening", () => {
-      adapterConnection = connectAdapter({ databaseUrl: context.config.DATABASE_URL, log: app.log });
+      adapterConnection = connectAdapter({
+        databaseUrl: context.config.DATABASE_URL,
+        log: app.log,
+      });
       io.adapter(adapterConnection.adapter);
     });
 

@@ -21,7 +21,9 @@ function createScheduler(log) {
     start() {
       const jobs = [...jobsByName.values()];
       jobs.forEach(startExecution);
-      timers = jobs.map((job) => setInterval(startExecution, job.intervalMs, job));
+      timers = jobs.map((job) =>
+        setInterval(startExecution, job.intervalMs, job),
+      );
     },
     async stop() {
       timers.forEach(clearInterval);

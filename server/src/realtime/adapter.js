@@ -31,8 +31,14 @@ export function connectAdapter({ databaseUrl, log }) {
 
   return {
     adapter: createAdapter(
-      { connect: acquireListenerClient, query: (text, values) => pool.query(text, values) },
-      { errorHandler: (error) => log.warn(`Socket.IO adapter failed: ${error.message}`) },
+      {
+        connect: acquireListenerClient,
+        query: (text, values) => pool.query(text, values),
+      },
+      {
+        errorHandler: (error) =>
+          log.warn(`Socket.IO adapter failed: ${error.message}`),
+      },
     ),
     close() {
       releaseListenerClient();

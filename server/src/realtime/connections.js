@@ -15,15 +15,27 @@ export function acceptConnections(io, { context, authorizersByResourceType }) {
 
   function parseSubscription(message) {
     const { resourceType, resourceId } = message ?? {};
-    const isValid = authorizersByResourceType.has(resourceType) && typeof resourceId === "string" && isUuid(resourceId);
+    const isValid =
+      authorizersByResourceType.has(resourceType) &&
+      typeof resourceId === "string" &&
+      isUuid(resourceId);
     if (!isValid) throw createNotFoundError();
     return { resourceType, resourceId };
   }
 
   async function joinRoom(socket, { resourceType, resourceId }) {
     const authorize = authorizersByResourceType.get(resourceType);
-    const { role } = await authorize({ accountId: socket.data.accountId, resourceId });
-    socket.join(getRoom(resourceType, resourceId, role === "student" ? "students" : "staff"));
+    const { role } = await authorize({
+      accountId: socket.data.accountId,
+      resourceId,
+    });
+    socket.join(
+      getRoom(
+        resourceType,
+        resourceId,
+        role === "student" ? "students" : "staff",
+      ),
+    );
   }
 
   function leaveRoom(socket, { resourceType, resourceId }) {
@@ -33,7 +45,9 @@ export function acceptConnections(io, { context, authorizersByResourceType }) {
 
   io.use(async (socket, next) => {
     try {
-      socket.data = await context.authenticateToken(socket.handshake.auth.authToken);
+      socket.data = await context.authenticateToken(
+        socket.handshake.auth.authToken,
+      );
       next();
     } catch (error) {
       next(new Error(getErrorCode(error)));
@@ -41,20 +55,24 @@ export function acceptConnections(io, { context, authorizersByResourceType }) {
   });
 
   io.on("connection", (socket) => {
-    socket.join([getAccountRoom(socket.data.accountId), getTokenRoom(socket.data.tokenHash)]);
+    socket.join([
+      getAccountRoom(socket.data.accountId),
+      getTokenRoom(socket.data.tokenHash),
+    ]);
 
     // Messages run in order, so `unsubscribe` cannot overtake the `subscribe` before it.
     let previousResult = Promise.resolve();
-    const createListener = (applySubscription) => async (message, acknowledge) => {
-      previousResult = previousResult
-        .then(() => applySubscription(socket, parseSubscription(message)))
-        .then(
-          () => ({ ok: true }),
-          (error) => ({ ok: false, code: getErrorCode(error) }),
-        );
-      const result = await previousResult;
-      if (typeof acknowledge === "function") acknowledge(result);
-    };
+    const createListener =
+      (applySubscription) => async (message, acknowledge) => {
+        previousResult = previousResult
+          .then(() => applySubscription(socket, parseSubscription(message)))
+          .then(
+            () => ({ ok: true }),
+            (error) => ({ ok: false, code: getErrorCode(error) }),
+          );
+        const result = await previousResult;
+        if (typeof acknowledge === "function") acknowledge(result);
+      };
 
     socket.on("subscribe", createListener(joinRoom));
     socket.on("unsubscribe", createListener(leaveRoom));

@@ -27,11 +27,16 @@ test("items enqueued while a batch is in flight form one batch", async () => {
 });
 
 test("an Error result rejects only its own item", async () => {
-  const enqueue = createBatchQueue(async (items) => items.map((item) => (item < 0 ? new RangeError() : item)));
+  const enqueue = createBatchQueue(async (items) =>
+    items.map((item) => (item < 0 ? new RangeError() : item)),
+  );
 
   const results = await Promise.allSettled([enqueue(-1), enqueue(1)]);
 
-  assert.deepEqual(results.map((result) => result.status), ["rejected", "fulfilled"]);
+  assert.deepEqual(
+    results.map((result) => result.status),
+    ["rejected", "fulfilled"],
+  );
 });
 
 test("a rejected batch does not block the next batch", async () => {

@@ -3,7 +3,8 @@ import pg from "pg";
 import { migrateDatabase } from "../../src/database/migrate.js";
 
 export const DEVELOPMENT_DATABASE_URL =
-  process.env.DATABASE_URL ?? "postgres://postgres:postgres@localhost:5432/rostrum_dev";
+  process.env.DATABASE_URL ??
+  "postgres://postgres:postgres@localhost:5432/rostrum_dev";
 
 function getDatabaseUrl(databaseName) {
   const url = new URL(DEVELOPMENT_DATABASE_URL);
@@ -13,7 +14,10 @@ function getDatabaseUrl(databaseName) {
 
 /** Runs `statement` in the `postgres` maintenance database of the development cluster. */
 export async function queryCluster(statement, values) {
-  const client = new pg.Client({ connectionString: getDatabaseUrl("postgres"), connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl("postgres"),
+    connectionTimeoutMillis: 10_000,
+  });
   await client.connect();
   try {
     return await client.query(statement, values);
@@ -23,16 +27,23 @@ export async function queryCluster(statement, values) {
 }
 
 async function prepareDatabase(databaseName) {
-  const { rowCount } = await queryCluster("SELECT FROM pg_database WHERE datname = $1", [databaseName]);
+  const { rowCount } = await queryCluster(
+    "SELECT FROM pg_database WHERE datname = $1",
+    [databaseName],
+  );
   if (rowCount === 0) {
-    await queryCluster(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
+    await queryCluster(
+      `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
   }
   await migrateDatabase(getDatabaseUrl(databaseName));
 }
 
 /** Creates the database of `DEVELOPMENT_DATABASE_URL` if it is missing, and migrates it. */
 export function prepareDevelopmentDatabase() {
-  return prepareDatabase(decodeURIComponent(new URL(DEVELOPMENT_DATABASE_URL).pathname.slice(1)));
+  return prepareDatabase(
+    decodeURIComponent(new URL(DEVELOPMENT_DATABASE_URL).pathname.slice(1)),
+  );
 }
 
 /** Creates a migrated database with a random name. The caller must call `dropDatabase`. */
@@ -42,6 +53,14 @@ export async function createTemporaryDatabase() {
   return {
     databaseName,
     databaseUrl: getDatabaseUrl(databaseName),
-    dropDatabase: () => queryCluster(`DROP DATABASE ${databaseName} WITH (FORCE)`),
+    dropDatabase: () =>
+      queryCluster(`DROP DATABASE ${databaseName} WITH (FORCE)`),
   };
+}
+
+/** Deletes all application data; the other tables cascade from these. */
+export async function clearDatabase(database) {
+  await database.execute("DELETE FROM classes");
+  await database.execute("DELETE FROM accounts");
+  await database.execute("DELETE FROM attempt_counters");
 }

@@ -28,7 +28,13 @@ export async function createAccount(app, overrides) {
     createdAt: clock.now(),
     ...overrides,
   });
-  return { ...account, authToken: await issueAuthToken(database, { accountId: account.id, now: clock.now() }) };
+  return {
+    ...account,
+    authToken: await issueAuthToken(database, {
+      accountId: account.id,
+      now: clock.now(),
+    }),
+  };
 }
 
 export function createClass(app, owner, overrides) {
@@ -61,7 +67,9 @@ export function createStudent(app, classRecord, overrides) {
 
 /** Resolves with a roster row and the `authToken` of its linked account. */
 export async function createLinkedStudent(app, classRecord, overrides) {
-  const account = await createAccount(app, { displayName: overrides?.name ?? "Amara Diallo" });
+  const account = await createAccount(app, {
+    displayName: overrides?.name ?? "Amara Diallo",
+  });
   const student = await createStudent(app, classRecord, {
     accountId: account.id,
     linkedAt: app.context.clock.now(),

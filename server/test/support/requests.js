@@ -14,10 +14,16 @@ export function sendRequest(app, actor, route, body) {
 /** Like `sendRequest`; asserts a 2xx status and resolves with the parsed body. */
 export async function requestJson(app, actor, route, body) {
   const response = await sendRequest(app, actor, route, body);
-  assert.ok(response.statusCode < 300, `${route} returned ${response.statusCode}: ${response.body}`);
+  assert.ok(
+    response.statusCode < 300,
+    `${route} returned ${response.statusCode}: ${response.body}`,
+  );
   return response.body ? response.json() : undefined;
 }
 
 export function assertError(response, statusCode, code) {
-  assert.deepEqual({ statusCode: response.statusCode, code: response.json().code }, { statusCode, code });
+  assert.deepEqual(
+    { statusCode: response.statusCode, code: response.json().code },
+    { statusCode, code },
+  );
 }

@@ -20,11 +20,15 @@ export function connectSocket(t, app, actor) {
 
 /** Resolves with the acknowledgement `{ ok, code? }`. */
 export function subscribeSocket(socket, resourceType, resourceId) {
-  return socket.timeout(EVENT_TIMEOUT_MS).emitWithAck("subscribe", { resourceType, resourceId });
+  return socket
+    .timeout(EVENT_TIMEOUT_MS)
+    .emitWithAck("subscribe", { resourceType, resourceId });
 }
 
 /** Resolves with the payload of the next `eventName`. Call it before the request that emits the event. */
 export async function waitForEvent(socket, eventName) {
-  const [payload] = await once(socket, eventName, { signal: AbortSignal.timeout(EVENT_TIMEOUT_MS) });
+  const [payload] = await once(socket, eventName, {
+    signal: AbortSignal.timeout(EVENT_TIMEOUT_MS),
+  });
   return payload;
 }

@@ -2,16 +2,24 @@ import { after } from "node:test";
 import { buildApp } from "../../src/app.js";
 import { loadConfig } from "../../src/config.js";
 import { generateToken } from "../../src/lib/secrets.js";
-import { createTemporaryDatabase } from "./databases.js";
+import { clearDatabase, createTemporaryDatabase } from "./databases.js";
 import { createTestClock } from "./testClock.js";
 
 // node:test runs each file in its own process, so this state is per test file.
 const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-const config = loadConfig({ DATABASE_URL: databaseUrl, SIGNING_SECRET: generateToken(), LOG_LEVEL: "error" });
+const config = loadConfig({
+  DATABASE_URL: databaseUrl,
+  SIGNING_SECRET: generateToken(),
+  LOG_LEVEL: "error",
+});
 const clock = createTestClock();
 
 async function startApp(overrides) {
-  const app = await buildApp({ clock, ...overrides, config: { ...config, ...overrides?.config } });
+  const app = await buildApp({
+    clock,
+    ...overrides,
+    config: { ...config, ...overrides?.config },
+  });
   await app.listen({ host: "127.0.0.1", port: 0 });
   return app;
 }
@@ -31,10 +39,7 @@ after(async () => {
 export async function createTestApp(t, overrides) {
   const app = overrides ? await startApp(overrides) : sharedApp;
   t.after(async () => {
-    const { database } = sharedApp.context;
-    await database.execute("DELETE FROM classes");
-    await database.execute("DELETE FROM accounts");
-    await database.execute("DELETE FROM attempt_counters");
+    await clearDatabase(sharedApp.context.database);
     clock.reset();
     if (app !== sharedApp) await app.close();
   });

@@ -1,4 +1,8 @@
-import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from "../../src/lib/time.js";
+import {
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+} from "../../src/lib/time.js";
 
 const START_TIME = "2027-01-11T10:00:00Z";
 

@@ -1,4 +1,7 @@
-const LOCK_CLAUSES = { share: "FOR SHARE OF class", update: "FOR NO KEY UPDATE OF class" };
+const LOCK_CLAUSES = {
+  share: "FOR SHARE OF class",
+  update: "FOR NO KEY UPDATE OF class",
+};
 
 export function findClassMembership(database, { accountId, classId, lock }) {
   return database.queryRow(

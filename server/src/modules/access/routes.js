@@ -4,6 +4,10 @@ export default async function registerClassSubscription(app) {
   const { database, realtime } = app.context;
 
   realtime.defineSubscription("class", ({ accountId, resourceId }) =>
-    authorizeClass(database, { accountId, classId: resourceId, permission: "subscribe" }),
+    authorizeClass(database, {
+      accountId,
+      classId: resourceId,
+      permission: "subscribe",
+    }),
   );
 }

@@ -23,19 +23,36 @@ const PERMISSIONS = {
  *
  * @param {{ accountId: string, classId?: string, permission: keyof typeof PERMISSIONS, lock?: "share" | "update" }} request
  */
-export async function authorizeClass(database, { accountId, classId, permission, lock }) {
+export async function authorizeClass(
+  database,
+  { accountId, classId, permission, lock },
+) {
   const { roles, allowsArchived } = PERMISSIONS[permission];
-  const membership = await findClassMembership(database, { accountId, classId, lock });
+  const membership = await findClassMembership(database, {
+    accountId,
+    classId,
+    lock,
+  });
   if (!membership) throw createNotFoundError();
 
   const { staffRole, ...classRecord } = membership;
-  const role = [staffRole, classRecord.studentId && "student"].find((heldRole) => roles.includes(heldRole));
+  const role = [staffRole, classRecord.studentId && "student"].find(
+    (heldRole) => roles.includes(heldRole),
+  );
   if (!role && staffRole === "assistant" && roles.includes("owner")) {
-    throw new ApiError(403, "owner_only", `Permission "${permission}" requires role "owner".`);
+    throw new ApiError(
+      403,
+      "owner_only",
+      `Permission "${permission}" requires role "owner".`,
+    );
   }
   if (!role) throw createNotFoundError();
   if (classRecord.archived && !allowsArchived) {
-    throw new ApiError(409, "class_archived", `Class ${classId} is archived and read-only.`);
+    throw new ApiError(
+      409,
+      "class_archived",
+      `Class ${classId} is archived and read-only.`,
+    );
   }
   return { ...classRecord, role };
 }

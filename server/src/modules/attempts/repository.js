@@ -23,5 +23,8 @@ export function deleteCounter(database, key) {
 }
 
 export function deleteExpiredCounters(database, now) {
-  return database.execute("DELETE FROM attempt_counters WHERE expires_at <= $1", [now]);
+  return database.execute(
+    "DELETE FROM attempt_counters WHERE expires_at <= $1",
+    [now],
+  );
 }

@@ -4,14 +4,27 @@ import { decrementCounter, incrementCounter } from "./repository.js";
 
 export function createRateLimitError(retryAfterMs) {
   const retryAfterSeconds = Math.ceil(retryAfterMs / MS_PER_SECOND);
-  return new ApiError(429, "too_many_attempts", `Rate limit exceeded; retry after ${retryAfterSeconds} s.`, { retryAfterSeconds });
+  return new ApiError(
+    429,
+    "too_many_attempts",
+    `Rate limit exceeded; retry after ${retryAfterSeconds} s.`,
+    { retryAfterSeconds },
+  );
 }
 
 /** Counts one attempt for `key`, and throws 429 beyond `maxAttempts` within `windowMs`. */
-export async function countAttempt({ database, clock }, { key, maxAttempts, windowMs }) {
+export async function countAttempt(
+  { database, clock },
+  { key, maxAttempts, windowMs },
+) {
   const now = clock.now();
-  const counter = await incrementCounter(database, { key, now, expiresAt: addMilliseconds(now, windowMs) });
-  if (counter.attemptCount > maxAttempts) throw createRateLimitError(counter.expiresAt - now);
+  const counter = await incrementCounter(database, {
+    key,
+    now,
+    expiresAt: addMilliseconds(now, windowMs),
+  });
+  if (counter.attemptCount > maxAttempts)
+    throw createRateLimitError(counter.expiresAt - now);
 }
 
 /**

@@ -10,14 +10,26 @@ export function getBearerToken(request) {
 /** Returns `authenticateToken(authToken)`, which resolves with `{ accountId, tokenHash }` or throws 401. */
 export function createAuthenticator({ database, clock }) {
   const enqueueLookup = createBatchQueue(async (tokenHashes) => {
-    const tokens = await findValidAuthTokens(database, { tokenHashes, now: clock.now() });
-    const tokensByHash = new Map(tokens.map((token) => [token.tokenHash, token]));
+    const tokens = await findValidAuthTokens(database, {
+      tokenHashes,
+      now: clock.now(),
+    });
+    const tokensByHash = new Map(
+      tokens.map((token) => [token.tokenHash, token]),
+    );
     return tokenHashes.map((tokenHash) => tokensByHash.get(tokenHash));
   });
 
   return async function authenticateToken(authToken) {
-    const token = typeof authToken === "string" && (await enqueueLookup(hashToken(authToken)));
-    if (!token) throw new ApiError(401, "invalid_token", "The bearer token is missing, revoked or expired.");
+    const token =
+      typeof authToken === "string" &&
+      (await enqueueLookup(hashToken(authToken)));
+    if (!token)
+      throw new ApiError(
+        401,
+        "invalid_token",
+        "The bearer token is missing, revoked or expired.",
+      );
     return token;
   };
 }

@@ -1,5 +1,8 @@
 /** Resolves with `undefined` when `email` is taken. */
-export function insertAccount(database, { email, passwordHash, displayName, createdAt }) {
+export function insertAccount(
+  database,
+  { email, passwordHash, displayName, createdAt },
+) {
   return database.queryRow(
     `INSERT INTO accounts (email, password_hash, display_name, created_at)
      VALUES ($1, $2, $3, $4)
@@ -18,7 +21,10 @@ export function findAccountById(database, accountId) {
 }
 
 export function insertAuthToken(database, { tokenHash, accountId, expiresAt }) {
-  return database.execute("INSERT INTO auth_tokens (token_hash, account_id, expires_at) VALUES ($1, $2, $3)", [tokenHash, accountId, expiresAt]);
+  return database.execute(
+    "INSERT INTO auth_tokens (token_hash, account_id, expires_at) VALUES ($1, $2, $3)",
+    [tokenHash, accountId, expiresAt],
+  );
 }
 
 export function findValidAuthTokens(database, { tokenHashes, now }) {
@@ -29,9 +35,14 @@ export function findValidAuthTokens(database, { tokenHashes, now }) {
 }
 
 export function deleteAuthToken(database, tokenHash) {
-  return database.execute("DELETE FROM auth_tokens WHERE token_hash = $1", [tokenHash]);
+  return database.execute("DELETE FROM auth_tokens WHERE token_hash = $1", [
+    tokenHash,
+  ]);
 }
 
 export function deleteExpiredAuthTokens(database, now) {
-  return database.queryRows("DELETE FROM auth_tokens WHERE expires_at <= $1 RETURNING token_hash", [now]);
+  return database.queryRows(
+    "DELETE FROM auth_tokens WHERE expires_at <= $1 RETURNING token_hash",
+    [now],
+  );
 }

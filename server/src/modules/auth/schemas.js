@@ -1,4 +1,15 @@
-import { dateTimeSchema, defineEnum, defineNullable, defineObject, defineText, emailSchema, nameSchema, noContentSchema, stringSchema, uuidSchema } from "../../lib/schemas.js";
+import {
+  dateTimeSchema,
+  defineEnum,
+  defineNullable,
+  defineObject,
+  defineText,
+  emailSchema,
+  nameSchema,
+  noContentSchema,
+  stringSchema,
+  uuidSchema,
+} from "../../lib/schemas.js";
 import { PLAN_IDS } from "../plans/plans.js";
 
 const tags = ["auth"];
@@ -15,13 +26,20 @@ const accountSchema = defineObject({
   createdAt: dateTimeSchema,
 });
 
-const credentialsSchema = defineObject({ authToken: stringSchema, account: accountSchema });
+const credentialsSchema = defineObject({
+  authToken: stringSchema,
+  account: accountSchema,
+});
 
 export const signUp = {
   operationId: "signUp",
   summary: "Create an account",
   tags,
-  body: defineObject({ email: emailSchema, password: { ...passwordSchema, minLength: 8 }, displayName: nameSchema }),
+  body: defineObject({
+    email: emailSchema,
+    password: { ...passwordSchema, minLength: 8 },
+    displayName: nameSchema,
+  }),
   response: { 201: credentialsSchema },
 };
 

@@ -1,0 +1,54 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+
+function findChromium() {
+  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(
+    (directory) =>
+      ["chromium", "chromium-browser"].map((name) =>
+        path.join(directory, name),
+      ),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH; set CHROMIUM_PATH.");
+  return executablePath;
+}
+
+export default defineConfig({
+  outputDir: "../test-results",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  // The server runs as plain ES modules, without Playwright's transform.
+  build: { external: ["**/server/**"] },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "UTC",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ["--disable-gpu", "--disable-quic"],
+    },
+  },
+  projects: [
+    { name: "tests", testDir: "tests" },
+    { name: "390", testDir: "screenshots" },
+    {
+      name: "320",
+      testDir: "screenshots",
+      use: { viewport: { width: 320, height: 640 } },
+    },
+    {
+      name: "430-large-text",
+      testDir: "screenshots",
+      use: { viewport: { width: 430, height: 932 } },
+    },
+  ],
+});
