@@ -13,8 +13,11 @@ CREATE TABLE questions (
   source_question_id uuid,
   source_post_id uuid,
   created_at timestamptz NOT NULL,
+  -- Orders the bank; the questions of one import share `created_at`.
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   UNIQUE (owner_id, source_question_id)
 );
+CREATE INDEX ON questions (owner_id, sequence_number);
 
 CREATE TABLE activities (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -40,3 +43,7 @@ CREATE TABLE activity_questions (
   PRIMARY KEY (activity_id, question_id)
 );
 CREATE INDEX ON activity_questions (question_id);
+
+-- Lowercases `value` and removes its combining accents, for substring search.
+CREATE FUNCTION fold_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(normalize(lower(value COLLATE "und-x-icu"), NFD), '[\u0300-\u036f]', '', 'g');

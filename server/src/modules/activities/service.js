@@ -1,0 +1,221 @@
+import { randomUUID } from "node:crypto";
+import { ApiError, createNotFoundError } from "../../lib/errors.js";
+import { authorizeClass } from "../access/service.js";
+import {
+  deleteActivityPost,
+  findVisiblePost,
+} from "../community/postRepository.js";
+import { isPostOutdated, normalizeActivity } from "./activityRules.js";
+import * as repository from "./repository.js";
+
+export async function listActivities({ database, clock }, { accountId }) {
+  return {
+    items: await repository.findOwnedActivities(database, {
+      ownerId: accountId,
+      now: clock.now(),
+    }),
+  };
+}
+
+export async function listClassActivities(
+  { database, clock },
+  { accountId, classId },
+) {
+  const { role } = await authorizeClass(database, {
+    accountId,
+    classId,
+    permission: "read",
+  });
+  return {
+    items: await repository.findClassActivities(database, {
+      classId,
+      includesDrafts: role === "owner",
+      now: clock.now(),
+    }),
+  };
+}
+
+async function authorizeActivityRead(database, { accountId, activity }) {
+  if (activity?.ownerId === accountId) return { role: "owner" };
+  if (!activity?.publishedAt) throw createNotFoundError();
+  return authorizeClass(database, {
+    accountId,
+    classId: activity.classId,
+    permission: "read",
+  });
+}
+
+export async function getActivity(
+  { database, clock },
+  { accountId, activityId },
+) {
+  const activity = await repository.findActivity(database, {
+    activityId,
+    now: clock.now(),
+  });
+  const { role } = await authorizeActivityRead(database, {
+    accountId,
+    activity,
+  });
+  const [questions, post] = await Promise.all([
+    repository.findActivityQuestions(database, activityId),
+    activity.postId &&
+      findVisiblePost(database, {
+        viewerId: accountId,
+        postId: activity.postId,
+      }),
+  ]);
+  return {
+    ...activity,
+    role,
+    questions,
+    isPostOutdated:
+      Boolean(post) && isPostOutdated(post, { ...activity, questions }),
+  };
+}
+
+/** Locks and resolves with the activity; throws 404 unless `accountId` owns it. */
+export async function lockOwnedActivity(
+  transaction,
+  { accountId, activityId, now },
+) {
+  const rowCount = await repository.lockActivity(transaction, {
+    ownerId: accountId,
+    activityId,
+  });
+  if (rowCount === 0) throw createNotFoundError();
+  return repository.findActivity(transaction, { activityId, now });
+}
+
+async function authorizeAssignment(transaction, { accountId, classId }) {
+  if (classId === null) return;
+  await authorizeClass(transaction, {
+    accountId,
+    classId,
+    permission: "edit",
+    lock: "share",
+  });
+}
+
+async function setActivityQuestions(
+  transaction,
+  { accountId, activityId, questionIds },
+) {
+  const linkCount = await repository.replaceActivityQuestions(transaction, {
+    ownerId: accountId,
+    activityId,
+    questionIds,
+  });
+  if (linkCount < questionIds.length) {
+    throw new ApiError(
+      404,
+      "question_not_found",
+      "questionIds contains a question that is not in the caller's bank.",
+    );
+  }
+}
+
+/** Resolves with the draft's ID. An `id` that is already stored changes nothing. */
+export async function insertDraft(
+  transaction,
+  { accountId, id = randomUUID(), questionIds, now, ...fields },
+) {
+  const activity = normalizeActivity(fields);
+  await authorizeAssignment(transaction, {
+    accountId,
+    classId: activity.classId,
+  });
+  const rowCount = await repository.insertActivity(transaction, {
+    ...activity,
+    id,
+    ownerId: accountId,
+    createdAt: now,
+  });
+  if (rowCount > 0) {
+    await setActivityQuestions(transaction, {
+      accountId,
+      activityId: id,
+      questionIds,
+    });
+  }
+  return id;
+}
+
+export async function createActivity(context, { accountId, ...fields }) {
+  const activityId = await context.database.runTransaction((transaction) =>
+    insertDraft(transaction, {
+      ...fields,
+      accountId,
+      now: context.clock.now(),
+    }),
+  );
+  return getActivity(context, { accountId, activityId });
+}
+
+export async function updateActivity(
+  context,
+  { accountId, activityId, questionIds, ...fields },
+) {
+  const activity = normalizeActivity(fields);
+  await context.database.runTransaction(async (transaction) => {
+    await authorizeAssignment(transaction, {
+      accountId,
+      classId: activity.classId,
+    });
+    const stored = await lockOwnedActivity(transaction, {
+      accountId,
+      activityId,
+      now: context.clock.now(),
+    });
+    const changesClass = stored.classId !== activity.classId;
+    if (changesClass && stored.runCount > 0) {
+      throw new ApiError(
+        409,
+        "activity_has_runs",
+        `classId cannot change because activity ${activityId} has runs.`,
+      );
+    }
+
+    await repository.updateActivity(transaction, {
+      ...activity,
+      id: activityId,
+      // The new class sees the activity only after the owner publishes it there.
+      publishedAt: changesClass ? null : stored.publishedAt,
+    });
+    await setActivityQuestions(transaction, {
+      accountId,
+      activityId,
+      questionIds,
+    });
+    if (activity.visibility !== "public")
+      await deleteActivityPost(transaction, activityId);
+  });
+  return getActivity(context, { accountId, activityId });
+}
+
+export async function duplicateActivity(
+  context,
+  { accountId, activityId, id, classId, title },
+) {
+  const original = await repository.findActivity(context.database, {
+    activityId,
+    now: context.clock.now(),
+  });
+  if (original?.ownerId !== accountId) throw createNotFoundError();
+  return createActivity(context, {
+    ...original,
+    accountId,
+    id,
+    classId,
+    title: title ?? original.title,
+    visibility: "class",
+  });
+}
+
+export async function deleteActivity({ database }, { accountId, activityId }) {
+  const rowCount = await repository.deleteActivity(database, {
+    ownerId: accountId,
+    activityId,
+  });
+  if (rowCount === 0) throw createNotFoundError();
+}
