@@ -21,8 +21,8 @@ function pickFile() {
   });
 }
 
-async function downloadFile({ url, fileName, onProgress }) {
-  const response = await fetch(url);
+async function downloadFile({ url, fileName, headers, onProgress }) {
+  const response = await fetch(url, { headers });
   if (!response.ok)
     throw new Error(`Download failed with status ${response.status}.`);
   const blob = await response.blob();

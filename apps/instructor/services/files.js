@@ -19,11 +19,11 @@ export const files = {
   },
 
   /** Resolves with the URI of the cached file. `onProgress` receives `{ bytesWritten, totalBytes }`. */
-  async downloadFile({ url, fileName, onProgress }) {
+  async downloadFile({ url, fileName, headers, onProgress }) {
     const file = await File.downloadFileAsync(
       url,
       new File(Paths.cache, fileName),
-      { idempotent: true, onProgress },
+      { idempotent: true, headers, onProgress },
     );
     return file.uri;
   },

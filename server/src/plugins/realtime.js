@@ -27,6 +27,15 @@ export default fastifyPlugin(
       if (rooms.length > 0) io.in(rooms).disconnectSockets(true);
     }
 
+    function broadcastEvent(broadcaster, { rooms, eventName, payload }) {
+      if (!eventSchemas[eventName]) {
+        throw new Error(
+          `Event "${eventName}" has no schema; call defineEvent.`,
+        );
+      }
+      if (rooms.length > 0) broadcaster.to(rooms).emit(eventName, payload);
+    }
+
     context.realtime = {
       displayNamespace,
       eventSchemas,
@@ -42,13 +51,12 @@ export default fastifyPlugin(
       },
 
       /** Call after the commit. `rooms` is one room name or an array. `payload` is sent unfiltered. */
-      emitEvent(rooms, eventName, payload) {
-        if (!eventSchemas[eventName])
-          throw new Error(
-            `Event "${eventName}" has no schema; call defineEvent.`,
-          );
-        if (rooms.length > 0) io.to(rooms).emit(eventName, payload);
-      },
+      emitEvent: (rooms, eventName, payload) =>
+        broadcastEvent(io, { rooms, eventName, payload }),
+
+      /** Like `emitEvent`, for this process's sockets only. */
+      emitLocalEvent: (rooms, eventName, payload) =>
+        broadcastEvent(io.local, { rooms, eventName, payload }),
 
       /** Tells the projector displays of `classId` to refetch their state. */
       notifyDisplays(classId) {
