@@ -1,3 +1,4 @@
+import { createTransport } from "nodemailer";
 import { buildApp } from "./app.js";
 import { loadConfig } from "./config.js";
 import { runCommand } from "./lib/runCommand.js";
@@ -6,7 +7,13 @@ import { checkDatabase } from "./modules/health/repository.js";
 import { startServer } from "./startServer.js";
 
 await runCommand(async () => {
-  const app = await buildApp({ config: loadConfig(), clock: systemClock });
+  const config = loadConfig();
+  // No store adapter exists, so there is no `receiptVerifier` and every receipt is refused.
+  const app = await buildApp({
+    config,
+    clock: systemClock,
+    mailer: config.SMTP_URL && createTransport(config.SMTP_URL),
+  });
   await checkDatabase(app.context.database);
   await startServer(app);
 });

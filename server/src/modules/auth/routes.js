@@ -29,10 +29,6 @@ export default async function registerAuthRoutes(app) {
     },
   );
 
-  app.get("/account", { schema: schemas.getAccount }, ({ accountId }) =>
-    service.getAccount(context, { accountId }),
-  );
-
   context.scheduler.addJob({
     name: "purgeExpiredCredentials",
     intervalMs: 10 * MS_PER_MINUTE,

@@ -1,30 +1,16 @@
 import {
-  dateTimeSchema,
-  defineEnum,
-  defineNullable,
   defineObject,
-  defineText,
   emailSchema,
   nameSchema,
   noContentSchema,
   stringSchema,
-  uuidSchema,
 } from "../../lib/schemas.js";
-import { PLAN_IDS } from "../plans/plans.js";
+import { accountSchema, passwordSchema } from "../account/schemas.js";
 
 const tags = ["auth"];
 
-const passwordSchema = defineText(128);
-
-const accountSchema = defineObject({
-  id: uuidSchema,
-  email: stringSchema,
-  displayName: stringSchema,
-  institution: defineNullable(stringSchema),
-  bio: defineNullable(stringSchema),
-  plan: defineEnum(PLAN_IDS),
-  createdAt: dateTimeSchema,
-});
+const newPasswordSchema = { ...passwordSchema, minLength: 8 };
+const resetCodeSchema = { type: "string", maxLength: 6, pattern: "^[0-9]{6}$" };
 
 const credentialsSchema = defineObject({
   authToken: stringSchema,
@@ -37,7 +23,7 @@ export const signUp = {
   tags,
   body: defineObject({
     email: emailSchema,
-    password: { ...passwordSchema, minLength: 8 },
+    password: newPasswordSchema,
     displayName: nameSchema,
   }),
   response: { 201: credentialsSchema },
@@ -58,9 +44,41 @@ export const signOut = {
   response: { 204: noContentSchema },
 };
 
-export const getAccount = {
-  operationId: "getAccount",
-  summary: "Get the signed-in account",
+export const changePassword = {
+  operationId: "changePassword",
+  summary: "Change the password and revoke the account's other tokens",
   tags,
-  response: { 200: accountSchema },
+  body: defineObject({
+    currentPassword: passwordSchema,
+    newPassword: newPasswordSchema,
+  }),
+  response: { 204: noContentSchema },
+};
+
+export const requestResetCode = {
+  operationId: "requestResetCode",
+  summary: "Email a reset code; an unknown address gets the same response",
+  tags,
+  body: defineObject({ email: emailSchema }),
+  response: { 204: noContentSchema },
+};
+
+export const verifyResetCode = {
+  operationId: "verifyResetCode",
+  summary: "Check a reset code without consuming it",
+  tags,
+  body: defineObject({ email: emailSchema, code: resetCodeSchema }),
+  response: { 204: noContentSchema },
+};
+
+export const resetPassword = {
+  operationId: "resetPassword",
+  summary: "Consume a reset code, set the password and replace every token",
+  tags,
+  body: defineObject({
+    email: emailSchema,
+    code: resetCodeSchema,
+    newPassword: newPasswordSchema,
+  }),
+  response: { 200: credentialsSchema },
 };

@@ -1,20 +1,26 @@
 import { ApiError } from "../../lib/errors.js";
 import { generateToken, hashToken } from "../../lib/secrets.js";
-import { addMilliseconds, MS_PER_DAY, MS_PER_MINUTE } from "../../lib/time.js";
+import { addMilliseconds, MS_PER_DAY } from "../../lib/time.js";
+import {
+  findAccountByEmail,
+  insertAccount,
+  lockAccount,
+} from "../account/repository.js";
 import { deleteExpiredCounters } from "../attempts/repository.js";
 import { limitFailedAttempts } from "../attempts/service.js";
 import { getEffectivePlan } from "../plans/plans.js";
+import { getPasswordGuessLimit } from "./attemptLimits.js";
 import { hashPassword, verifyPassword } from "./passwords.js";
 import * as repository from "./repository.js";
 
 const AUTH_TOKEN_LIFETIME_MS = 180 * MS_PER_DAY;
-const PASSWORD_ATTEMPT_LIMIT = {
-  maxAttempts: 10,
-  windowMs: 15 * MS_PER_MINUTE,
-};
 
-function applyEffectivePlan(account, now) {
-  return { ...account, plan: getEffectivePlan(account, now) };
+function createCredentialsError() {
+  return new ApiError(
+    401,
+    "invalid_credentials",
+    "The email or password is incorrect.",
+  );
 }
 
 export async function issueAuthToken(database, { accountId, now }) {
@@ -27,6 +33,27 @@ export async function issueAuthToken(database, { accountId, now }) {
   return authToken;
 }
 
+export async function issueCredentials(database, { account, now }) {
+  return {
+    account: { ...account, plan: getEffectivePlan(account, now) },
+    authToken: await issueAuthToken(database, { accountId: account.id, now }),
+  };
+}
+
+/** Resolves with the account, or with `undefined` after counting a failed attempt for `email`. */
+export function findAccountByPassword(context, { email, password }) {
+  return limitFailedAttempts(
+    context,
+    getPasswordGuessLimit(email),
+    async () => {
+      const account = await findAccountByEmail(context.database, email);
+      const isMatch =
+        account && (await verifyPassword(account.passwordHash, password));
+      return isMatch ? account : undefined;
+    },
+  );
+}
+
 export async function signUp(
   { database, clock },
   { email, password, displayName },
@@ -34,8 +61,8 @@ export async function signUp(
   const passwordHash = await hashPassword(password);
   const now = clock.now();
   return database.runTransaction(async (transaction) => {
-    const account = await repository.insertAccount(transaction, {
-      email: email.toLowerCase(),
+    const account = await insertAccount(transaction, {
+      email,
       passwordHash,
       displayName: displayName.trim(),
       createdAt: now,
@@ -46,40 +73,25 @@ export async function signUp(
         "email_taken",
         "An account with this email already exists.",
       );
-    return {
-      account,
-      authToken: await issueAuthToken(transaction, {
-        accountId: account.id,
-        now,
-      }),
-    };
+    return issueCredentials(transaction, { account, now });
   });
 }
 
 export async function signIn(context, { email, password }) {
   const { database, clock } = context;
-  const normalizedEmail = email.toLowerCase();
-  const account = await repository.findAccountByEmail(
-    database,
-    normalizedEmail,
-  );
-  const isValid = await limitFailedAttempts(
-    context,
-    { ...PASSWORD_ATTEMPT_LIMIT, key: `password:${normalizedEmail}` },
-    () => account && verifyPassword(account.passwordHash, password),
-  );
-  if (!isValid)
-    throw new ApiError(
-      401,
-      "invalid_credentials",
-      "The email or password is incorrect.",
-    );
+  const verifiedAccount = await findAccountByPassword(context, {
+    email,
+    password,
+  });
+  if (!verifiedAccount) throw createCredentialsError();
 
-  const now = clock.now();
-  return {
-    account: applyEffectivePlan(account, now),
-    authToken: await issueAuthToken(database, { accountId: account.id, now }),
-  };
+  return database.runTransaction(async (transaction) => {
+    // A password change during the verification must not leave a token for the old password.
+    const account = await lockAccount(transaction, verifiedAccount.id);
+    if (account?.passwordHash !== verifiedAccount.passwordHash)
+      throw createCredentialsError();
+    return issueCredentials(transaction, { account, now: clock.now() });
+  });
 }
 
 export async function signOut({ database, realtime }, { tokenHash }) {
@@ -87,18 +99,10 @@ export async function signOut({ database, realtime }, { tokenHash }) {
   realtime.disconnectTokens([tokenHash]);
 }
 
-export async function getAccount({ database, clock }, { accountId }) {
-  return applyEffectivePlan(
-    await repository.findAccountById(database, accountId),
-    clock.now(),
-  );
-}
-
 export async function purgeExpiredCredentials({ database, clock, realtime }) {
-  const tokens = await repository.deleteExpiredAuthTokens(
-    database,
-    clock.now(),
-  );
+  const now = clock.now();
+  const tokens = await repository.deleteExpiredAuthTokens(database, now);
   realtime.disconnectTokens(tokens.map((token) => token.tokenHash));
-  await deleteExpiredCounters(database, clock.now());
+  await repository.deleteExpiredResetCodes(database, now);
+  await deleteExpiredCounters(database, now);
 }

@@ -42,6 +42,10 @@ const PROPERTY_BY_LIMIT = {
   cloud_backup: "hasCloudBackup",
 };
 
+export function getPlan(planId) {
+  return { id: planId, ...PLAN_LIMITS[planId] };
+}
+
 /** Returns "free" once `now` is past `planExpiresAt`. */
 export function getEffectivePlan({ plan, planExpiresAt }, now) {
   return planExpiresAt !== null && planExpiresAt < now ? "free" : plan;
