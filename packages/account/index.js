@@ -1,7 +1,12 @@
+export { default as AccountHeader } from "./components/AccountHeader";
+export { default as AccountSettings } from "./components/AccountSettings";
 export { default as AppRoot } from "./components/AppRoot";
+export { useUpdateAccount } from "./hooks/useAccount";
 export { useServices } from "./hooks/useServices";
 export { useSignedInAccount } from "./hooks/useSignedInAccount";
 export { useSignOut } from "./hooks/useSignOut";
 export { default as RootNavigator } from "./navigation/RootNavigator";
+export { settingsScreens } from "./navigation/screens";
 export { sharedServices } from "./services/sharedServices";
+export { displayNameSchema } from "./utils/fieldSchemas";
 export { initializeTranslations } from "./utils/initializeTranslations";

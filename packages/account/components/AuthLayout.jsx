@@ -15,6 +15,7 @@ import { StyleSheet, View } from "react-native";
 export default function AuthLayout({
   form,
   title,
+  titleVariant = "figure",
   message,
   submitLabel,
   link,
@@ -26,7 +27,7 @@ export default function AuthLayout({
         <ScrollContent style={styles.content}>
           <BarsMotif />
           <View style={styles.texts}>
-            <Text variant="hero" role="heading" align="center">
+            <Text variant={titleVariant} role="heading" align="center">
               {title}
             </Text>
             <Text align="center">{message}</Text>

@@ -1,13 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { theme } from "@rostrum/ui";
+import { useAccountSync } from "../hooks/useAccount";
 import { useSignedInAccount } from "../hooks/useSignedInAccount";
-import SignInScreen from "../screens/SignInScreen";
-import SignUpScreen from "../screens/SignUpScreen";
+import { authScreens } from "./screens";
 
 const Stack = createNativeStackNavigator();
-
-const authScreens = { SignIn: SignInScreen, SignUp: SignUpScreen };
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -24,6 +22,7 @@ const navigationTheme = {
  */
 export default function RootNavigator({ screens, children }) {
   const isSignedIn = Boolean(useSignedInAccount());
+  useAccountSync();
 
   return (
     <NavigationContainer theme={navigationTheme}>

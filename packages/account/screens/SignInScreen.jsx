@@ -1,11 +1,16 @@
-import { signIn } from "@rostrum/api/resources/auth";
-import { EmailField, Notice, PasswordField, useForm } from "@rostrum/ui";
+import {
+  EmailField,
+  Notice,
+  PasswordField,
+  TextButton,
+  useForm,
+} from "@rostrum/ui";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import AuthLayout from "../components/AuthLayout";
-import { useServices } from "../hooks/useServices";
-import { saveCredentials, useAuthStore } from "../stores/authStore";
+import { useSignIn } from "../hooks/useAuth";
+import { useAuthStore } from "../stores/authStore";
 import { emailSchema, passwordSchema } from "../utils/fieldSchemas";
 
 const validationSchema = object({
@@ -15,21 +20,21 @@ const validationSchema = object({
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation("account");
-  const { secureStorage } = useServices();
+  const signInMutation = useSignIn();
   const expiredEmail = useAuthStore((state) => state.expiredEmail);
   const passwordRef = useRef(null);
 
   const form = useForm({
     initialValues: { email: expiredEmail ?? "", password: "" },
     validationSchema,
-    onSubmit: async (values) =>
-      saveCredentials(secureStorage, await signIn(values)),
+    onSubmit: (values) => signInMutation.mutateAsync(values),
   });
 
   return (
     <AuthLayout
       form={form}
       title={t("app:name")}
+      titleVariant="hero"
       message={t("app:tagline")}
       submitLabel={t("signIn.action")}
       link={{
@@ -49,6 +54,14 @@ export default function SignInScreen({ navigation }) {
         ref={passwordRef}
         name="password"
         label={t("fields.password")}
+        labelAction={
+          <TextButton
+            label={t("signIn.forgotPassword")}
+            onPress={() =>
+              navigation.navigate("ResetEmail", { email: form.values.email })
+            }
+          />
+        }
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />

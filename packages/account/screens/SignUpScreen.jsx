@@ -1,12 +1,11 @@
-import { signUp } from "@rostrum/api/resources/auth";
-import { EmailField, PasswordField, TextField, useForm } from "@rostrum/ui";
-import User from "lucide-react-native/icons/user";
+import { EmailField, useForm } from "@rostrum/ui";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import AuthLayout from "../components/AuthLayout";
-import { useServices } from "../hooks/useServices";
-import { saveCredentials } from "../stores/authStore";
+import NameField from "../components/NameField";
+import NewPasswordField from "../components/NewPasswordField";
+import { useSignUp } from "../hooks/useAuth";
 import {
   displayNameSchema,
   emailSchema,
@@ -21,7 +20,7 @@ const validationSchema = object({
 
 export default function SignUpScreen({ navigation }) {
   const { t } = useTranslation("account");
-  const { secureStorage } = useServices();
+  const signUpMutation = useSignUp();
   const emailRef = useRef(null);
   const passwordRef = useRef(null);
 
@@ -29,8 +28,7 @@ export default function SignUpScreen({ navigation }) {
     initialValues: { displayName: "", email: "", password: "" },
     validationSchema,
     fieldsByErrorCode: { email_taken: "email" },
-    onSubmit: async (values) =>
-      saveCredentials(secureStorage, await signUp(values)),
+    onSubmit: (values) => signUpMutation.mutateAsync(values),
   });
 
   return (
@@ -41,12 +39,7 @@ export default function SignUpScreen({ navigation }) {
       submitLabel={t("signUp.action")}
       link={{ label: t("signUp.signIn"), onPress: navigation.goBack }}
     >
-      <TextField
-        name="displayName"
-        label={t("fields.name")}
-        icon={User}
-        autoComplete="name"
-        autoCapitalize="words"
+      <NameField
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => emailRef.current.focus()}
@@ -59,13 +52,10 @@ export default function SignUpScreen({ navigation }) {
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current.focus()}
       />
-      <PasswordField
+      <NewPasswordField
         ref={passwordRef}
         name="password"
         label={t("fields.password")}
-        hint={t("fields.passwordHint")}
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
     </AuthLayout>

@@ -33,6 +33,24 @@ export async function saveCredentials(
   applyCredentials(credentials);
 }
 
+/** Stores a changed `account.displayName`. A response that arrives after sign-out is ignored. */
+export async function updateStoredAccount(secureStorage, account) {
+  const { credentials } = useAuthStore.getState();
+  const { id, displayName } = account;
+  if (
+    credentials?.account.id !== id ||
+    credentials.account.displayName === displayName
+  )
+    return;
+
+  const updatedCredentials = {
+    ...credentials,
+    account: { ...credentials.account, displayName },
+  };
+  applyCredentials(updatedCredentials);
+  await secureStorage.setItem(STORAGE_KEY, JSON.stringify(updatedCredentials));
+}
+
 /** Handles a token that the server refused. The account's cache and queued edits stay for the next sign-in. */
 export async function expireCredentials(secureStorage) {
   const { credentials } = useAuthStore.getState();

@@ -17,3 +17,11 @@ export const passwordSchema = string()
 export const newPasswordSchema = passwordSchema.min(8, ({ min }) =>
   t("common:validation.minLength", { min }),
 );
+
+const getResetCodeMessage = () => t("account:validation.codeFormat");
+
+// A code pasted from an email can carry whitespace.
+export const resetCodeSchema = string()
+  .transform((code) => code.replace(/\s/g, ""))
+  .required(getResetCodeMessage)
+  .matches(/^\d{6}$/, { message: getResetCodeMessage });

@@ -22,3 +22,35 @@ export function signIn(body) {
 export function signOut() {
   return http.post("/auth/sign-out");
 }
+
+/**
+ * @param {RequestBody<"changePassword">} body
+ * @returns {Promise<void>}
+ */
+export function changePassword(body) {
+  return http.post("/auth/password-change", body);
+}
+
+/**
+ * @param {RequestBody<"requestResetCode">} body
+ * @returns {Promise<void>}
+ */
+export function requestResetCode(body) {
+  return http.post("/auth/password-reset/request", body);
+}
+
+/**
+ * @param {RequestBody<"verifyResetCode">} body
+ * @returns {Promise<void>}
+ */
+export function verifyResetCode(body) {
+  return http.post("/auth/password-reset/verify", body);
+}
+
+/**
+ * @param {RequestBody<"resetPassword">} body
+ * @returns {Promise<ResponseBody<"resetPassword">>}
+ */
+export function resetPassword(body) {
+  return http.post("/auth/password-reset/commit", body);
+}

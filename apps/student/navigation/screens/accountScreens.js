@@ -1,1 +1,1 @@
-export const accountScreens = {};
+export { settingsScreens as accountScreens } from "@rostrum/account";

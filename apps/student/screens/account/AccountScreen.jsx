@@ -1,7 +1,16 @@
-import { Screen, HeaderBar } from "@rostrum/ui";
+import { AccountHeader, AccountSettings } from "@rostrum/account";
+import { HeaderBar, Screen, ScrollContent } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 
 export default function AccountScreen() {
   const { t } = useTranslation("app");
-  return <Screen header={<HeaderBar title={t("tabs.account")} />} />;
+
+  return (
+    <Screen header={<HeaderBar title={t("tabs.account")} />}>
+      <ScrollContent>
+        <AccountHeader />
+        <AccountSettings />
+      </ScrollContent>
+    </Screen>
+  );
 }
