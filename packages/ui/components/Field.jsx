@@ -6,10 +6,17 @@ import Row from "./Row";
 import Text from "./Text";
 
 /** Puts `label` above any control, and `error` or `hint` below it. */
-export default function Field({ label, hint, error, children }) {
+export default function Field({ label, labelAction, hint, error, children }) {
   return (
     <View style={styles.field}>
-      {Boolean(label) && <Text variant="label">{label}</Text>}
+      {Boolean(label) && (
+        <Row>
+          <Text variant="label" style={styles.text}>
+            {label}
+          </Text>
+          {labelAction && <View style={styles.labelAction}>{labelAction}</View>}
+        </Row>
+      )}
       {children}
       {Boolean(error) && (
         <Row gap="xs" role="alert">
@@ -18,7 +25,7 @@ export default function Field({ label, hint, error, children }) {
             color="danger"
             size={theme.sizes.smallIcon}
           />
-          <Text variant="label" color="danger" style={styles.error}>
+          <Text variant="label" color="danger" style={styles.text}>
             {error}
           </Text>
         </Row>
@@ -30,5 +37,6 @@ export default function Field({ label, hint, error, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: theme.spacing.sm },
-  error: { flex: 1 },
+  text: { flex: 1 },
+  labelAction: { marginVertical: -theme.spacing.md },
 });

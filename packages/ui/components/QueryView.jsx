@@ -8,6 +8,7 @@ import ScrollContent from "./ScrollContent";
 export default function QueryView({
   query,
   header,
+  footer,
   skeleton = "detail",
   children,
 }) {
@@ -22,6 +23,7 @@ export default function QueryView({
       ) : (
         <QueryPlaceholder query={query} skeleton={skeleton} />
       )}
+      {footer}
     </ScrollContent>
   );
 }

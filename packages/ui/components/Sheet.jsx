@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from "react";
+import { useCallback, useEffect, useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import ActionSheet, { ScrollView } from "react-native-actions-sheet";
@@ -6,9 +6,12 @@ import { theme } from "../constants/theme";
 import { PaletteContext } from "../hooks/usePalette";
 import Text from "./Text";
 
+// iOS cannot present two modals, so opening a sheet closes the open one first.
+const closersByOpenSheet = new Map();
+
 /**
  * A bottom sheet. `ref.current` has `open()` and `close()`, which resolves after the sheet is gone.
- * A sheet covers toasts and dialogs, and iOS cannot present two: await `close()` before showing any of them.
+ * A sheet covers toasts and dialogs: await `close()` before showing either.
  * `children` mount on each open. Use `titleVariant="subtitle"` for a title that a user typed.
  */
 export default function Sheet({
@@ -22,30 +25,41 @@ export default function Sheet({
   const { t } = useTranslation("common");
   const actionSheetRef = useRef(null);
   const closeResolversRef = useRef([]);
-  const isOpenRef = useRef(false);
+
+  const close = useCallback(async () => {
+    if (!closersByOpenSheet.has(actionSheetRef)) return;
+    await new Promise((resolve) => {
+      closeResolversRef.current.push(resolve);
+      actionSheetRef.current.hide();
+    });
+  }, []);
 
   useImperativeHandle(ref, () => ({
-    open() {
+    close,
+    async open() {
       Keyboard.dismiss();
-      isOpenRef.current = true;
+      await Promise.all(
+        [...closersByOpenSheet.values()].map((closeSheet) => closeSheet()),
+      );
+      if (!actionSheetRef.current) return;
+      closersByOpenSheet.set(actionSheetRef, close);
       actionSheetRef.current.show();
-    },
-    async close() {
-      if (!isOpenRef.current) return;
-      await new Promise((resolve) => {
-        closeResolversRef.current.push(resolve);
-        actionSheetRef.current.hide();
-      });
     },
   }));
 
-  function handleClose() {
-    isOpenRef.current = false;
-    onClose?.();
+  const markClosed = useCallback(() => {
+    closersByOpenSheet.delete(actionSheetRef);
     // The library calls `onClose` before its Modal unmounts.
     closeResolversRef.current
       .splice(0)
       .forEach((resolve) => requestAnimationFrame(resolve));
+  }, []);
+
+  useEffect(() => markClosed, [markClosed]);
+
+  function handleClose() {
+    markClosed();
+    onClose?.();
   }
 
   return (

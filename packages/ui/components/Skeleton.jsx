@@ -6,12 +6,13 @@ import Card from "./Card";
 import Row from "./Row";
 
 const COUNTS_BY_VARIANT = {
+  card: { cardCount: 1, rowCount: 0 },
   cards: { cardCount: 4, rowCount: 0 },
   rows: { cardCount: 0, rowCount: 7 },
   detail: { cardCount: 1, rowCount: 5 },
 };
 
-/** `variant` is "cards", "rows" or "detail" (one card above rows). */
+/** `variant` is "card", "cards", "rows" or "detail" (one card above rows). */
 export default function Skeleton({ variant = "cards" }) {
   const { t } = useTranslation("common");
   const { cardCount, rowCount } = COUNTS_BY_VARIANT[variant];

@@ -3,7 +3,13 @@ import Field from "./Field";
 import Input from "./Input";
 
 /** A labeled `Input` bound to the Formik field `name`. */
-export default function TextField({ name, label, hint, ...inputProps }) {
+export default function TextField({
+  name,
+  label,
+  labelAction,
+  hint,
+  ...inputProps
+}) {
   const [field, meta, helpers] = useField(name);
   const error = meta.touched ? meta.error : undefined;
 
@@ -13,7 +19,7 @@ export default function TextField({ name, label, hint, ...inputProps }) {
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} labelAction={labelAction} hint={hint} error={error}>
       <Input
         label={label}
         value={field.value}

@@ -2,11 +2,11 @@ import { ApiError } from "../../lib/errors.js";
 import { addMilliseconds, MS_PER_SECOND } from "../../lib/time.js";
 import { decrementCounter, incrementCounter } from "./repository.js";
 
-export function createRateLimitError(retryAfterMs) {
+export function createRateLimitError(retryAfterMs, code = "too_many_attempts") {
   const retryAfterSeconds = Math.ceil(retryAfterMs / MS_PER_SECOND);
   return new ApiError(
     429,
-    "too_many_attempts",
+    code,
     `Rate limit exceeded; retry after ${retryAfterSeconds} s.`,
     { retryAfterSeconds },
   );
@@ -15,7 +15,7 @@ export function createRateLimitError(retryAfterMs) {
 /** Counts one attempt for `key`, and throws 429 beyond `maxAttempts` within `windowMs`. */
 export async function countAttempt(
   { database, clock },
-  { key, maxAttempts, windowMs },
+  { key, maxAttempts, windowMs, errorCode },
 ) {
   const now = clock.now();
   const counter = await incrementCounter(database, {
@@ -24,7 +24,7 @@ export async function countAttempt(
     expiresAt: addMilliseconds(now, windowMs),
   });
   if (counter.attemptCount > maxAttempts)
-    throw createRateLimitError(counter.expiresAt - now);
+    throw createRateLimitError(counter.expiresAt - now, errorCode);
 }
 
 /**
