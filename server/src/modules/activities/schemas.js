@@ -24,15 +24,16 @@ const params = defineObject({ activityId: uuidSchema });
 export const kindSchema = defineEnum(["quiz", "poll"]);
 const visibilitySchema = defineEnum(["private", "class", "public"]);
 const categorySchema = defineNullable(defineEnum(CATEGORIES));
+export const questionIdsSchema = defineArray(uuidSchema, {
+  maxItems: MAX_QUESTIONS,
+  uniqueItems: true,
+});
 const classIdSchema = defineNullable(uuidSchema);
 
 const requiredFields = {
   kind: kindSchema,
   title: nameSchema,
-  questionIds: defineArray(uuidSchema, {
-    maxItems: MAX_QUESTIONS,
-    uniqueItems: true,
-  }),
+  questionIds: questionIdsSchema,
 };
 const optionalFields = {
   classId: classIdSchema,

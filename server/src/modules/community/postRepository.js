@@ -1,7 +1,7 @@
 /** The columns of a feed card. Requires the aliases `post` and `author`, and the viewer's ID as $1. */
 export const POST_SUMMARY_COLUMNS = `
-  post.id, post.author_id, author.display_name AS author_name, post.kind, post.title, post.category,
-  post.question_count, post.like_count, post.comment_count, post.published_at,
+  post.id, post.activity_id, post.author_id, author.display_name AS author_name, post.kind, post.title,
+  post.category, post.question_count, post.like_count, post.comment_count, post.published_at,
   EXISTS (SELECT FROM post_likes WHERE post_id = post.id AND account_id = $1) AS is_liked`;
 
 /** The accounts that a block hides from the viewer, whose ID is $1. */
@@ -14,7 +14,7 @@ export function findVisiblePost(
 ) {
   return database.queryRow(
     `SELECT ${POST_SUMMARY_COLUMNS}, author.institution AS author_institution,
-            post.activity_id, post.seconds_per_question, post.questions
+            post.seconds_per_question, post.questions
      FROM posts post
      JOIN profiles author ON author.id = post.author_id
      WHERE post.id = $2 AND post.author_id NOT IN ${HIDDEN_ACCOUNT_IDS}

@@ -75,6 +75,17 @@ export function findQuestionsBySource(
   );
 }
 
+export async function findImportedSourceIds(
+  database,
+  { ownerId, sourceQuestionIds },
+) {
+  const rows = await database.queryRows(
+    "SELECT source_question_id FROM questions WHERE owner_id = $1 AND source_question_id = ANY($2)",
+    [ownerId, sourceQuestionIds],
+  );
+  return rows.map((row) => row.sourceQuestionId);
+}
+
 export function findQuestionsByPrompt(database, { ownerId, prompts }) {
   return database.queryRows(
     "SELECT type, prompt, choices FROM questions WHERE owner_id = $1 AND prompt = ANY($2)",
