@@ -5,13 +5,17 @@ import { PaletteContext } from "../hooks/usePalette";
 import Icon from "./Icon";
 import Row from "./Row";
 
-/** An outlined `TextInput`. `label` is the accessible name; `isCode` shows large, centered characters. */
+/**
+ * An outlined `TextInput`. `label` is the accessible name; `isCode` shows large, centered characters;
+ * `isCompact` starts a multiline input at one line.
+ */
 export default function Input({
   label,
   icon,
   trailing,
   isInvalid = false,
   isCode = false,
+  isCompact = false,
   onBlur,
   ...inputProps
 }) {
@@ -44,6 +48,7 @@ export default function Input({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            inputProps.multiline && !isCompact && styles.tall,
             isCode && styles.code,
           ]}
           {...inputProps}
@@ -82,10 +87,10 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
   },
   multiline: {
-    minHeight: 96,
     paddingTop: theme.spacing.md,
     textAlignVertical: "top",
   },
+  tall: { minHeight: 96 },
   code: {
     minHeight: 64,
     fontFamily: theme.fonts.bold,
