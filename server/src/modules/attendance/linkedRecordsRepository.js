@@ -1,0 +1,72 @@
+/** Skips a session in which the request's account already has a check-in. */
+export function findPendingCheckIns(transaction, approvals) {
+  return transaction.queryRows(
+    `SELECT pending.session_id, approval.student_id, request.account_id,
+            pending.method, pending.checked_in_at, pending.installation_id
+     FROM unnest($1::uuid[], $2::uuid[]) AS approval (request_id, student_id)
+     JOIN enrollment_requests request ON request.id = approval.request_id
+     JOIN pending_check_ins pending ON pending.request_id = approval.request_id
+     WHERE NOT EXISTS (
+       SELECT FROM attendance_records WHERE account_id = request.account_id AND session_id = pending.session_id
+     )`,
+    [
+      approvals.map((approval) => approval.requestId),
+      approvals.map((approval) => approval.studentId),
+    ],
+  );
+}
+
+export function findAccountCheckIns(transaction, { accountId, studentId }) {
+  return transaction.queryRows(
+    `SELECT session_id, account_id, coalesce(overridden_method, method) AS method, checked_in_at, installation_id
+     FROM attendance_records
+     WHERE account_id = $1 AND student_id = $2`,
+    [accountId, studentId],
+  );
+}
+
+/** A manual mark stays. Any other record becomes an automatic absence, or is deleted while its session is live. */
+export async function removeAccountCheckIns(
+  transaction,
+  { accountId, studentId },
+) {
+  await transaction.execute(
+    `DELETE FROM attendance_records record
+     USING sessions session
+     WHERE record.account_id = $1 AND record.student_id = $2 AND record.method <> 'manual'
+       AND session.id = record.session_id AND session.ended_at IS NULL`,
+    [accountId, studentId],
+  );
+  await transaction.execute(
+    `UPDATE attendance_records
+     SET status = CASE WHEN method = 'manual' THEN status ELSE 'absent' END,
+         method = CASE WHEN method = 'manual' THEN method END,
+         account_id = NULL, overridden_method = NULL, checked_in_at = NULL, installation_id = NULL
+     WHERE account_id = $1 AND student_id = $2`,
+    [accountId, studentId],
+  );
+}
+
+/** A check-in replaces an automatic absence, is overridden by a manual mark, and never replaces another check-in. */
+export function mergeCheckIns(transaction, checkIns) {
+  return transaction.execute(
+    `INSERT INTO attendance_records AS record
+       (session_id, student_id, account_id, status, method, checked_in_at, installation_id)
+     SELECT session.id, "studentId", "accountId",
+            get_check_in_status(session.started_at, session.late_after_min, "checkedInAt"),
+            method, "checkedInAt", "installationId"
+     FROM json_to_recordset($1) AS check_in (
+       "sessionId" uuid, "studentId" uuid, "accountId" uuid, method text, "checkedInAt" timestamptz, "installationId" text
+     )
+     JOIN sessions session ON session.id = "sessionId"
+     ON CONFLICT (session_id, student_id) DO UPDATE
+     SET status = CASE WHEN record.method = 'manual' THEN record.status ELSE excluded.status END,
+         method = coalesce(record.method, excluded.method),
+         overridden_method = CASE WHEN record.method = 'manual' THEN excluded.method END,
+         account_id = excluded.account_id,
+         checked_in_at = excluded.checked_in_at,
+         installation_id = excluded.installation_id
+     WHERE record.checked_in_at IS NULL`,
+    [JSON.stringify(checkIns)],
+  );
+}

@@ -1,0 +1,31 @@
+import { MS_PER_MINUTE } from "../../lib/time.js";
+import * as schemas from "./schemas.js";
+import { createCheckInService } from "./service.js";
+import { purgeWrongCodeAttempts } from "./wrongCodeLimit.js";
+
+export default async function registerCheckInRoutes(app) {
+  const { context } = app;
+  const { createCheckIn } = createCheckInService(context);
+
+  app.post(
+    "/check-ins",
+    { schema: schemas.createCheckIn },
+    async ({ accountId, receivedAt, body }, reply) => {
+      const confirmation = await createCheckIn({
+        ...body,
+        accountId,
+        receivedAt,
+      });
+      reply.code(confirmation.status === "pending" ? 202 : 201);
+      return confirmation;
+    },
+  );
+
+  context.realtime.defineEvent("checkin", schemas.checkInEventSchema);
+
+  context.scheduler.addJob({
+    name: "purgeWrongCodeAttempts",
+    intervalMs: MS_PER_MINUTE,
+    run: () => purgeWrongCodeAttempts(context),
+  });
+}
