@@ -1,0 +1,50 @@
+import {
+  classParamsSchema,
+  countSchema,
+  defineEnum,
+  defineObject,
+  stringSchema,
+} from "../../lib/schemas.js";
+import { FORMATTERS_BY_LAYOUT } from "./layouts.js";
+
+const tags = ["gradebook"];
+
+export const getGradebookSummary = {
+  operationId: "getGradebookSummary",
+  summary: "Count what a gradebook export contains",
+  tags,
+  params: classParamsSchema,
+  response: {
+    200: defineObject({
+      className: stringSchema,
+      externalIdType: defineEnum(["institution", "email", "canvas"]),
+      studentCount: countSchema,
+      sessionCount: countSchema,
+      quizCount: countSchema,
+      missingUsernameCount: countSchema,
+    }),
+  },
+};
+
+export const exportGradebook = {
+  operationId: "exportGradebook",
+  summary: "Export attendance and quiz scores as CSV",
+  tags,
+  params: classParamsSchema,
+  querystring: defineObject(
+    {},
+    {
+      layout: {
+        ...defineEnum(Object.keys(FORMATTERS_BY_LAYOUT)),
+        default: "spreadsheet",
+      },
+      missedQuiz: { ...defineEnum(["blank", "zero"]), default: "blank" },
+    },
+  ),
+  response: {
+    200: {
+      description: "The gradebook",
+      content: { "text/csv": { schema: stringSchema } },
+    },
+  },
+};
