@@ -1,7 +1,74 @@
-import { Screen, HeaderBar } from "@rostrum/ui";
+import { useIsFocused } from "@react-navigation/native";
+import {
+  HeaderBar,
+  Notice,
+  Screen,
+  ScrollContent,
+  TextButton,
+} from "@rostrum/ui";
+import CameraOff from "lucide-react-native/icons/camera-off";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import CodeForm from "../../components/checkIn/CodeForm";
+import QrScanner from "../../components/checkIn/QrScanner";
+import { useCameraPermission } from "../../hooks/checkIn/useCameraPermission";
 
-export default function ScanScreen() {
-  const { t } = useTranslation("app");
-  return <Screen header={<HeaderBar title={t("tabs.scan")} />} />;
+export default function ScanScreen({ navigation }) {
+  const { t } = useTranslation("checkIn");
+  const isFocused = useIsFocused();
+  const { permission, requestPermission, openSettings } = useCameraPermission();
+  const [hasCameraError, setHasCameraError] = useState(false);
+
+  const cameraProblems = {
+    denied: {
+      message: t("camera.denied"),
+      label: t("camera.allow"),
+      onPress: requestPermission,
+    },
+    blocked: {
+      message: t("camera.denied"),
+      label: t("camera.openSettings"),
+      onPress: openSettings,
+    },
+    failed: {
+      message: t("camera.failed"),
+      label: t("camera.retry"),
+      onPress: () => setHasCameraError(false),
+    },
+  };
+  const cameraProblem =
+    cameraProblems[
+      permission === "granted" && hasCameraError ? "failed" : permission
+    ];
+
+  // Switching tabs first means that going back from the result does not scan the same code again.
+  function handleResult(result) {
+    navigation.jumpTo("Classes");
+    navigation.navigate("CheckInResult", result);
+  }
+
+  return (
+    <Screen
+      header={<HeaderBar title={t("title")} />}
+      background={cameraProblem ? "background" : "camera"}
+      offlineMessage={t("common:liveNeedsConnection")}
+    >
+      {isFocused && cameraProblem && (
+        <ScrollContent>
+          <Notice icon={CameraOff} message={cameraProblem.message} />
+          <CodeForm onResult={handleResult} />
+          <TextButton
+            label={cameraProblem.label}
+            onPress={cameraProblem.onPress}
+          />
+        </ScrollContent>
+      )}
+      {isFocused && permission && !cameraProblem && (
+        <QrScanner
+          onResult={handleResult}
+          onCameraError={() => setHasCameraError(true)}
+        />
+      )}
+    </Screen>
+  );
 }
