@@ -1,3 +1,4 @@
+import { definePage, definePageQuery } from "../../lib/pagination.js";
 import {
   dateTimeSchema,
   defineNullable,
@@ -7,7 +8,6 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
-import { definePage, definePageQuery } from "../questions/pagination.js";
 import { postParamsSchema } from "./schemas.js";
 
 const tags = ["community"];

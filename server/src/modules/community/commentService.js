@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createNotFoundError } from "../../lib/errors.js";
-import { loadPage } from "../questions/pagination.js";
+import { loadPage } from "../../lib/pagination.js";
 import * as repository from "./commentRepository.js";
 import { authorizePost } from "./service.js";
 

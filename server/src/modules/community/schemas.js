@@ -1,3 +1,4 @@
+import { definePage, definePageQuery } from "../../lib/pagination.js";
 import {
   booleanSchema,
   countSchema,
@@ -17,7 +18,6 @@ import {
   kindSchema,
   questionIdsSchema,
 } from "../activities/schemas.js";
-import { definePage, definePageQuery } from "../questions/pagination.js";
 import {
   questionContentProperties,
   questionSchema,

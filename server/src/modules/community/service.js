@@ -1,10 +1,10 @@
 import { createNotFoundError } from "../../lib/errors.js";
+import { loadPage } from "../../lib/pagination.js";
 import {
   removeActivityPost,
   saveActivityPost,
 } from "../activities/publishingService.js";
 import { lockOwnedActivity } from "../activities/service.js";
-import { loadPage } from "../questions/pagination.js";
 import { findImportedSourceIds } from "../questions/repository.js";
 import { findPosts, searchPosts } from "./feedRepository.js";
 import * as repository from "./postRepository.js";

@@ -1,3 +1,4 @@
+import { definePage, definePageQuery } from "../../lib/pagination.js";
 import {
   booleanSchema,
   countSchema,
@@ -8,7 +9,6 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
-import { definePage, definePageQuery } from "../questions/pagination.js";
 
 const tags = ["profiles"];
 

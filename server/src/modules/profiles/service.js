@@ -1,5 +1,5 @@
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
-import { loadPage } from "../questions/pagination.js";
+import { loadPage } from "../../lib/pagination.js";
 import * as repository from "./repository.js";
 
 export async function getProfile({ database }, { accountId, profileId }) {

@@ -1,3 +1,4 @@
+import { definePage, definePageQuery } from "../../lib/pagination.js";
 import {
   countSchema,
   dateTimeSchema,
@@ -13,7 +14,6 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
-import { definePage, definePageQuery } from "./pagination.js";
 import { QUESTION_LIMITS, QUESTION_TYPES } from "./questionRules.js";
 
 const tags = ["questions"];

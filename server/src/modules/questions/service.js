@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
+import { loadPage } from "../../lib/pagination.js";
 import { findVisiblePost } from "../community/postRepository.js";
-import { loadPage } from "./pagination.js";
 import {
   findQuestionViolation,
   normalizeQuestion,

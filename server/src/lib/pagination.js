@@ -1,4 +1,4 @@
-import { defineArray, defineObject, stringSchema } from "../../lib/schemas.js";
+import { defineArray, defineObject, stringSchema } from "./schemas.js";
 
 // "<sortValue>_<id>" of the last row of the previous page. 13 digits hold a time in milliseconds.
 const CURSOR_PATTERN = "^\\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$";

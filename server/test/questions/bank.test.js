@@ -1,0 +1,267 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  createAccount,
+  createOwnedClass,
+  createStudent,
+  insertRow,
+} from "../support/factories.js";
+import {
+  createActivity,
+  createQuestion,
+  insertActivityRun,
+  listAllPages,
+  QUESTION_BODY,
+} from "../support/libraryFactories.js";
+import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import { createTestApp } from "../support/testApp.js";
+
+async function listPrompts(app, owner, filters) {
+  const questions = await listAllPages(
+    app,
+    owner,
+    `/questions?limit=2&${new URLSearchParams(filters)}`,
+  );
+  return questions.map((question) => question.prompt);
+}
+
+for (const [description, filters, expectedPrompts] of [
+  [
+    "pages through the caller's questions, newest first",
+    {},
+    ["100% clear?", "Who was Schrödinger?", "Cell walls"],
+  ],
+  ["filters by type", { type: "rating" }, ["100% clear?"]],
+  ["filters by tag", { tag: "Plants" }, ["Cell walls"]],
+  [
+    "searches without case or accents",
+    { search: "SCHRODINGER" },
+    ["Who was Schrödinger?"],
+  ],
+  ["searches choices", { search: "ribos" }, ["Cell walls"]],
+  ["searches tags written with #", { search: "#plants" }, ["Cell walls"]],
+  ["requires every search word", { search: "walls clear" }, []],
+  ["treats % as text", { search: "%" }, ["100% clear?"]],
+]) {
+  test(`GET /questions ${description}`, async (t) => {
+    const { app } = await createTestApp(t);
+    const owner = await createAccount(app);
+    await createQuestion(app, owner, {
+      prompt: "Cell walls",
+      tags: ["plants"],
+    });
+    await createQuestion(app, owner, {
+      type: "short_text",
+      prompt: "Who was Schrödinger?",
+    });
+    await createQuestion(app, owner, { type: "rating", prompt: "100% clear?" });
+    await createQuestion(app, await createAccount(app), { tags: ["plants"] });
+
+    assert.deepEqual(await listPrompts(app, owner, filters), expectedPrompts);
+  });
+}
+
+test("GET /question-tags lists the most used tag first", async (t) => {
+  const { app } = await createTestApp(t);
+  const owner = await createAccount(app);
+  await createQuestion(app, owner, { tags: ["cells", "midterm"] });
+  await createQuestion(app, owner, { tags: ["midterm"] });
+
+  const { items } = await requestJson(app, owner, "GET /question-tags");
+
+  assert.deepEqual(items, [
+    { tag: "midterm", questionCount: 2 },
+    { tag: "cells", questionCount: 1 },
+  ]);
+});
+
+/** Each of `rounds` is `{ results, ...columns }`, with one `isCorrect` value per response. */
+async function insertRunWithRounds(app, activity, rounds) {
+  const now = app.context.clock.now();
+  const run = await insertActivityRun(app, activity, { endedAt: now });
+  for (const [index, { results, ...columns }] of rounds.entries()) {
+    const runQuestion = await insertRow(app, "run_questions", {
+      ...QUESTION_BODY,
+      runId: run.id,
+      questionId: activity.questionIds[0],
+      questionIndex: 0,
+      roundNumber: index + 1,
+      openedAt: now,
+      ...columns,
+    });
+    for (const isCorrect of results) {
+      const student = await createStudent(app, { id: activity.classId });
+      await insertRow(app, "responses", {
+        runQuestionId: runQuestion.id,
+        studentId: student.id,
+        answer: {},
+        normalizedAnswer: "",
+        isCorrect,
+        submittedAt: now,
+      });
+    }
+  }
+}
+
+for (const [description, runs, expected] of [
+  [
+    "pools the responses of all runs",
+    [[{ results: [true] }], [{ results: [true, true, false] }]],
+    { useCount: 2, correctRate: 75 },
+  ],
+  [
+    "counts only the last round of a run",
+    [[{ results: [false] }, { results: [true] }]],
+    { useCount: 1, correctRate: 100 },
+  ],
+  [
+    "ignores a question that was never opened",
+    [[{ results: [], openedAt: null }]],
+    { useCount: 0, correctRate: null },
+  ],
+  [
+    "has no rate for a voided question",
+    [[{ results: [false], voided: true }]],
+    { useCount: 1, correctRate: null },
+  ],
+  [
+    "has no rate for unscored responses",
+    [[{ results: [null] }]],
+    { useCount: 1, correctRate: null },
+  ],
+]) {
+  test(`question usage ${description}`, async (t) => {
+    const { app } = await createTestApp(t);
+    const { owner, classRecord } = await createOwnedClass(app);
+    const activity = await createActivity(app, owner, {
+      classId: classRecord.id,
+    });
+    for (const rounds of runs) await insertRunWithRounds(app, activity, rounds);
+
+    const { items } = await requestJson(app, owner, "GET /questions");
+
+    const [{ useCount, correctRate }] = items;
+    assert.deepEqual({ useCount, correctRate }, expected);
+  });
+}
+
+function createImportBody(...questions) {
+  return {
+    rows: questions.map((question, index) => ({
+      ...QUESTION_BODY,
+      lineNumber: index + 1,
+      ...question,
+    })),
+  };
+}
+
+function getReasons(rows) {
+  return rows.map(({ lineNumber, reason }) => [lineNumber, reason]);
+}
+
+test("POST /question-imports/preview gives the line and reason of each rejected row", async (t) => {
+  const { app } = await createTestApp(t);
+  const body = createImportBody(
+    {},
+    { prompt: " " },
+    { prompt: "x".repeat(501) },
+    { choices: [..."ABCDEFGHI"] },
+    { choices: ["A", "x".repeat(201)] },
+    { tags: [..."abcdefghijk"] },
+  );
+
+  const { rejectedRows } = await requestJson(
+    app,
+    await createAccount(app),
+    "POST /question-imports/preview",
+    body,
+  );
+
+  assert.deepEqual(getReasons(rejectedRows), [
+    [2, "prompt_missing"],
+    [3, "prompt_too_long"],
+    [4, "too_many_choices"],
+    [5, "choice_too_long"],
+    [6, "too_many_tags"],
+  ]);
+});
+
+test("POST /question-imports/preview flags duplicates in the bank and in the file", async (t) => {
+  const { app } = await createTestApp(t);
+  const owner = await createAccount(app);
+  await createQuestion(app, owner);
+
+  const { duplicateRows } = await requestJson(
+    app,
+    owner,
+    "POST /question-imports/preview",
+    createImportBody({}, { prompt: "New" }, { prompt: "New" }),
+  );
+
+  assert.deepEqual(getReasons(duplicateRows), [
+    [1, "duplicate_in_bank"],
+    [3, "duplicate_in_file"],
+  ]);
+});
+
+test("POST /question-imports/preview stores nothing", async (t) => {
+  const { app } = await createTestApp(t);
+  const owner = await createAccount(app);
+
+  await requestJson(
+    app,
+    owner,
+    "POST /question-imports/preview",
+    createImportBody({}),
+  );
+
+  assert.deepEqual(await listPrompts(app, owner), []);
+});
+
+test("POST /question-imports/commit stores the valid rows in file order", async (t) => {
+  const { app } = await createTestApp(t);
+  const owner = await createAccount(app);
+
+  await requestJson(
+    app,
+    owner,
+    "POST /question-imports/commit",
+    createImportBody(
+      { prompt: "One" },
+      { choices: [] },
+      { prompt: "Two" },
+      { prompt: "Three" },
+    ),
+  );
+
+  assert.deepEqual(await listPrompts(app, owner), ["One", "Two", "Three"]);
+});
+
+test("concurrent commits of one file store each question once", async (t) => {
+  const { app } = await createTestApp(t);
+  const owner = await createAccount(app);
+  const commitImport = () =>
+    requestJson(
+      app,
+      owner,
+      "POST /question-imports/commit",
+      createImportBody({ prompt: "One" }),
+    );
+
+  await Promise.all([commitImport(), commitImport(), commitImport()]);
+
+  assert.deepEqual(await listPrompts(app, owner), ["One"]);
+});
+
+test("POST /question-imports/commit rejects 1,001 rows", async (t) => {
+  const { app } = await createTestApp(t);
+
+  const response = await sendRequest(
+    app,
+    await createAccount(app),
+    "POST /question-imports/commit",
+    createImportBody(...Array(1001).fill({})),
+  );
+
+  assertError(response, 400, "validation_failed");
+});
