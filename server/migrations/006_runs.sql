@@ -13,12 +13,17 @@ CREATE TABLE runs (
   -- Set for a self-paced run, NULL for a live run.
   closes_at timestamptz,
   ended_at timestamptz,
+  -- The question of a live run that was opened last.
+  current_question_index integer,
+  -- Incremented for every event of the run, so that a client can detect a missed one.
+  state_version integer NOT NULL DEFAULT 0,
   CHECK (session_id IS NOT NULL OR NOT checked_in_only),
   CHECK (kind = 'poll' OR NOT anonymous)
 );
 CREATE INDEX ON runs (class_id, started_at);
 CREATE INDEX ON runs (activity_id);
 CREATE INDEX ON runs (session_id);
+CREATE INDEX ON runs (ended_at);
 CREATE UNIQUE INDEX runs_live_class_key ON runs (class_id) WHERE ended_at IS NULL AND closes_at IS NULL;
 
 -- A snapshot of a question at launch; one row per round.
@@ -39,11 +44,21 @@ CREATE TABLE run_questions (
   opened_at timestamptz,
   -- The deadline without extra time.
   closes_at timestamptz,
+  -- Never after `closes_at`, even when extra time kept the question open.
   closed_at timestamptz,
   revealed_at timestamptz,
   UNIQUE (run_id, question_index, round_number)
 );
 CREATE INDEX ON run_questions (question_id);
+
+-- A student's own timer for a question of a self-paced run.
+CREATE TABLE question_timers (
+  run_question_id uuid NOT NULL REFERENCES run_questions ON DELETE CASCADE,
+  student_id uuid NOT NULL REFERENCES students ON DELETE CASCADE,
+  started_at timestamptz NOT NULL,
+  PRIMARY KEY (run_question_id, student_id)
+);
+CREATE INDEX ON question_timers (student_id);
 
 CREATE TABLE responses (
   run_question_id uuid NOT NULL REFERENCES run_questions ON DELETE CASCADE,
@@ -56,10 +71,10 @@ CREATE TABLE responses (
   -- NULL for an unscored question.
   is_correct boolean,
   submitted_at timestamptz NOT NULL,
-  PRIMARY KEY (run_question_id, student_id)
+  PRIMARY KEY (run_question_id, student_id),
+  UNIQUE (account_id, run_question_id)
 );
 CREATE INDEX ON responses (student_id);
-CREATE INDEX ON responses (account_id);
 
 CREATE TABLE run_excusals (
   run_id uuid NOT NULL REFERENCES runs ON DELETE CASCADE,

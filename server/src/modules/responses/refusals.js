@@ -1,0 +1,62 @@
+import { ApiError } from "../../lib/errors.js";
+import { getDeadline } from "../runs/deadlines.js";
+
+/** Returns the reason that `student` cannot answer `question` at `receivedAt`, or `undefined`. */
+export function getRefusal({ question, student, receivedAt }) {
+  const startedAt =
+    question.runClosesAt === null ? question.openedAt : student.timerStartedAt;
+  if (question.isClassArchived) {
+    return new ApiError(
+      409,
+      "class_archived",
+      `Class ${question.classId} is archived and read-only.`,
+    );
+  }
+  if (question.checkedInOnly && !student.isCheckedIn)
+    return createNotCheckedInError();
+  if (startedAt === null) {
+    return new ApiError(
+      409,
+      "question_not_open",
+      `Run question ${question.id} has not been opened.`,
+    );
+  }
+  const deadline = getDeadline({
+    startedAt,
+    secondsPerQuestion: question.secondsPerQuestion,
+    timeMultiplier: student.timeMultiplier,
+    runClosesAt: question.runClosesAt,
+  });
+  if (question.closedAt !== null || receivedAt > deadline) {
+    return new ApiError(
+      409,
+      "question_closed",
+      `Run question ${question.id} no longer accepts answers.`,
+    );
+  }
+  return undefined;
+}
+
+export function createNotCheckedInError() {
+  return new ApiError(
+    403,
+    "not_checked_in",
+    "The run requires a present or late record in its session.",
+  );
+}
+
+export function createInvalidAnswerError(question) {
+  return new ApiError(
+    400,
+    "invalid_answer",
+    `answer does not fit run question ${question.id}.`,
+  );
+}
+
+export function createAlreadyAnsweredError(question) {
+  return new ApiError(
+    409,
+    "already_answered",
+    `Run question ${question.id} already has another answer.`,
+  );
+}
