@@ -68,6 +68,7 @@ END
 $$;
 
 -- One row per run and student who answered or was offered one of its questions and is not excused from it.
+-- An anonymous poll has no rows: with a unanimous result, a list of who answered would identify their answers.
 --   offered_count   questions that had not closed when the student checked in to the run's session
 --   answered_count  offered questions that the student answered
 --   response_count  questions that the student answered, offered or not
@@ -136,6 +137,7 @@ BEGIN
     ) check_ins USING (student_id)
   ) totals
   WHERE runs.id = ANY (run_ids)
+    AND NOT runs.anonymous
     AND (totals.response_count > 0 OR totals.offered_count > 0)
     AND (runs.id, totals.student_id) NOT IN (
       SELECT run_id, student_id FROM run_excusals WHERE run_id = ANY (run_ids)

@@ -9,7 +9,7 @@ const ENGAGED_CONDITIONS = [
 ];
 
 // The first matching rule applies.
-const SEGMENT_RULES = [
+export const SEGMENT_RULES = [
   { segment: "engaged", minMetCount: 2, conditions: ENGAGED_CONDITIONS },
   {
     segment: "at_risk",
