@@ -24,10 +24,10 @@ export function useFileExport(prepareFile) {
         ...request,
         onProgress: handleProgress,
       });
-    } catch ({ message }) {
+    } catch (error) {
       throw new FileError({
         code: onlineManager.isOnline() ? "download_failed" : "offline",
-        message,
+        message: error.message,
       });
     }
   }

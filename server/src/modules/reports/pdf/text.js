@@ -1,4 +1,4 @@
-import LineBreaker from "linebreak";
+import { LineBreaker } from "linebreak";
 import sumBy from "lodash-es/sumBy.js";
 import { getTextDirection, splitGraphemes, splitTextRuns } from "./textRuns.js";
 
