@@ -63,4 +63,5 @@ export async function clearDatabase(database) {
   await database.execute("DELETE FROM classes");
   await database.execute("DELETE FROM accounts");
   await database.execute("DELETE FROM attempt_counters");
+  await database.execute("DELETE FROM displays");
 }
