@@ -1,3 +1,4 @@
+import * as deletionService from "./deletionService.js";
 import * as schemas from "./schemas.js";
 import * as service from "./service.js";
 
@@ -13,5 +14,22 @@ export default async function registerAccountRoutes(app) {
     { schema: schemas.updateAccount },
     ({ accountId, body }) =>
       service.updateAccount(context, { ...body, accountId }),
+  );
+
+  app.get(
+    "/account/deletion",
+    { schema: schemas.getDeletionSummary },
+    ({ accountId }) =>
+      deletionService.getDeletionSummary(context, { accountId }),
+  );
+
+  // POST, because proxies can drop the body of a DELETE request.
+  app.post(
+    "/account/deletion",
+    { schema: schemas.deleteAccount },
+    async ({ accountId, body }, reply) => {
+      await deletionService.deleteAccount(context, { ...body, accountId });
+      return reply.code(204).send();
+    },
   );
 }

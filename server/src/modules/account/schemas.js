@@ -1,9 +1,12 @@
 import {
+  booleanSchema,
+  countSchema,
   dateTimeSchema,
   defineNullable,
   defineObject,
   defineText,
   nameSchema,
+  noContentSchema,
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
@@ -43,4 +46,33 @@ export const updateAccount = {
     },
   ),
   response: { 200: accountSchema },
+};
+
+export const getDeletionSummary = {
+  operationId: "getDeletionSummary",
+  summary: "Count what deleting the account removes or unlinks",
+  tags,
+  response: {
+    200: defineObject({
+      classCount: countSchema,
+      studentCount: countSchema,
+      sessionCount: countSchema,
+      runCount: countSchema,
+      reportCount: countSchema,
+      activityCount: countSchema,
+      questionCount: countSchema,
+      postCount: countSchema,
+      commentCount: countSchema,
+      enrollmentCount: countSchema,
+      hasStoreSubscription: booleanSchema,
+    }),
+  },
+};
+
+export const deleteAccount = {
+  operationId: "deleteAccount",
+  summary: "Delete the account and everything that it owns",
+  tags,
+  body: defineObject({ password: passwordSchema }),
+  response: { 204: noContentSchema },
 };
