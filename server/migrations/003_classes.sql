@@ -14,6 +14,7 @@ CREATE TABLE classes (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON classes (owner_id);
+CREATE INDEX ON classes (deleted_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE class_assistants (
   class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
@@ -22,6 +23,16 @@ CREATE TABLE class_assistants (
   PRIMARY KEY (class_id, account_id)
 );
 CREATE INDEX ON class_assistants (account_id);
+
+CREATE TABLE assistant_invites (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+  code text NOT NULL UNIQUE,
+  -- A redeemed invite is kept until it expires, so that a retried request succeeds.
+  redeemed_by uuid REFERENCES accounts ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON assistant_invites (class_id);
 
 CREATE TABLE students (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -37,6 +48,7 @@ CREATE TABLE students (
   enrolled_at timestamptz NOT NULL,
   UNIQUE (account_id, class_id)
 );
+CREATE INDEX ON students (email, class_id) WHERE email IS NOT NULL;
 CREATE UNIQUE INDEX students_external_id_key ON students (class_id, lower(external_id));
 
 CREATE TABLE enrollment_requests (

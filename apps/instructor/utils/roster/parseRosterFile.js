@@ -1,0 +1,139 @@
+import { decodeUtf8 } from "../decodeUtf8.js";
+import { FileError } from "../FileError.js";
+import { detectColumnMapping, isHeaderRow } from "./headers.js";
+import {
+  createTooManyRowsError,
+  MAX_ROW_COUNT,
+  readRecords,
+} from "./readRecords.js";
+import { createSkipRule, findCanvasIdColumn } from "./skipRules.js";
+
+// The request schema's limit. A cell cut to this length is still rejected as too long.
+const MAX_CELL_LENGTH = 1000;
+// "2,604,117" or "2604117.0". Groups separated by periods or spaces stay, since some institutions write IDs so.
+const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/;
+
+/**
+ * Column indexes by field. With `lastName`, `name` is the first name.
+ * `hasHeader` declares a header row whose titles were not recognized.
+ *
+ * @typedef {{ externalId: number, name: number, lastName?: number | null, email?: number | null, username?: number | null, hasHeader?: boolean }} ColumnMapping
+ */
+
+/** Removes Brightspace's leading `#`, the `="0041"` wrapper that protects leading zeros, and number formatting. */
+function unwrapIdentifier(cell = "") {
+  const identifier = cell.replace(/^="(.*)"$/, "$1").replace(/^#/, "");
+  return FORMATTED_INTEGER_PATTERN.test(identifier)
+    ? identifier.replace(/,|\..*/g, "")
+    : identifier;
+}
+
+function toRequestValue(text) {
+  return text?.slice(0, MAX_CELL_LENGTH) || null;
+}
+
+function mapRecord({ lineNumber, cells }, columnMapping) {
+  const email = cells[columnMapping.email]?.toLowerCase();
+  const externalId =
+    columnMapping.externalId === columnMapping.email
+      ? email
+      : unwrapIdentifier(cells[columnMapping.externalId]);
+  const name = [cells[columnMapping.name], cells[columnMapping.lastName]]
+    .filter(Boolean)
+    .join(" ");
+  return {
+    lineNumber,
+    externalId: toRequestValue(externalId),
+    name: toRequestValue(name),
+    email: toRequestValue(email),
+    username: toRequestValue(unwrapIdentifier(cells[columnMapping.username])),
+  };
+}
+
+function partitionRecords(records, { header, isCanvasGradebook }) {
+  const getSkipReason = createSkipRule(header.cells, isCanvasGradebook);
+  const studentRecords = [];
+  const skippedRows = [];
+  for (const record of records) {
+    if (record === header) continue;
+    const { lineNumber, cells } = record;
+    const reason =
+      lineNumber < header.lineNumber ? "heading" : getSkipReason(cells);
+    if (reason)
+      skippedRows.push({
+        lineNumber,
+        reason,
+        text: cells.filter(Boolean).slice(0, 2).join(" "),
+      });
+    else studentRecords.push(record);
+  }
+  return { studentRecords, skippedRows };
+}
+
+/** Omits the columns that have neither a title nor a value. */
+function describeColumns(headerCells, studentRecords) {
+  const columnCount = Math.max(
+    headerCells.length,
+    ...studentRecords.map(({ cells }) => cells.length),
+  );
+  return Array.from({ length: columnCount }, (_, index) => ({
+    index,
+    title: headerCells[index] || null,
+    sample:
+      studentRecords.find(({ cells }) => cells[index])?.cells[index] ?? null,
+  })).filter(({ title, sample }) => title !== null || sample !== null);
+}
+
+/** A declared header is the first row with several titles; a row with one cell above it is the file's title. */
+function findDeclaredHeader(records, columnMapping) {
+  const header =
+    columnMapping?.hasHeader &&
+    records.find(({ cells }) => cells.filter(Boolean).length > 1);
+  return header || { lineNumber: 0, cells: [] };
+}
+
+/**
+ * Reads a CSV class list into the `rows` of the preview request, which hold only the mapped columns.
+ * The result's `columnMapping` is `null`, and `rows` is empty, when the user must choose the columns.
+ * Throws a `FileError`.
+ *
+ * @param {Uint8Array} bytes
+ * @param {ColumnMapping} [chosenMapping] Replaces the mapping that the header implies.
+ */
+export function parseRosterFile(bytes, chosenMapping) {
+  const records = readRecords(decodeUtf8(bytes));
+  const detectedHeader = records.find(({ cells }) => isHeaderRow(cells));
+  const header = detectedHeader ?? findDeclaredHeader(records, chosenMapping);
+  const canvasIdColumn = findCanvasIdColumn(header.cells, records);
+  const isCanvasGradebook = canvasIdColumn !== null;
+
+  const { studentRecords, skippedRows } = partitionRecords(records, {
+    header,
+    isCanvasGradebook,
+  });
+  if (studentRecords.length > MAX_ROW_COUNT) throw createTooManyRowsError();
+  if (studentRecords.length === 0) {
+    const hasOtherRoles = skippedRows.some(
+      (row) => row.reason === "other_role",
+    );
+    throw new FileError({
+      code: hasOtherRoles ? "no_student_roles" : "no_student_rows",
+      message: "The file has no student rows.",
+    });
+  }
+
+  const columnMapping =
+    chosenMapping ??
+    (detectedHeader ? detectColumnMapping(header.cells, studentRecords) : null);
+  return {
+    rows: columnMapping
+      ? studentRecords.map((record) => mapRecord(record, columnMapping))
+      : [],
+    columns: describeColumns(header.cells, studentRecords),
+    columnMapping,
+    skippedRows,
+    isHeaderDetected: Boolean(detectedHeader),
+    hasCanvasIds:
+      isCanvasGradebook && columnMapping.externalId === canvasIdColumn,
+  };
+}
