@@ -7,18 +7,10 @@ import {
   findSessionCounts,
 } from "./liveStateRepository.js";
 import { findSession } from "./repository.js";
-import {
-  createSessionEndedError,
-  describeSession,
-  describeStaffSession,
-} from "./rules.js";
+import { createSessionEndedError, describeSession } from "./rules.js";
 
-/** Resolves with everything that the live screen shows, except the codes. */
-export async function getLiveState(
-  { database, clock },
-  { accountId, sessionId },
-) {
-  const { session, classRecord } = await authorizeSession(database, {
+export async function getLiveState({ database }, { accountId, sessionId }) {
+  const { session } = await authorizeSession(database, {
     accountId,
     sessionId,
     permission: "read",
@@ -26,7 +18,7 @@ export async function getLiveState(
   const [counts] = await findSessionCounts(database, [sessionId]);
   if (!counts) throw createNotFoundError();
   return {
-    session: describeStaffSession(session, classRecord, clock.now()),
+    state: describeSession(session).state,
     checkedInCount: counts.checkedInCount,
     studentCount: counts.studentCount,
     pendingCount: await countPendingRequests(database, session.classId),

@@ -1,4 +1,4 @@
-const RECENT_CHECK_IN_COUNT = 10;
+const RECENT_CHECK_IN_COUNT = 5;
 
 /**
  * Counts the enrolled students of each session, and those of them who are present or late.

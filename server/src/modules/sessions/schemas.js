@@ -159,12 +159,12 @@ export const deleteSession = {
 
 export const getSessionLiveState = {
   operationId: "getSessionLiveState",
-  summary: "Get a session with its counts and recent check-ins",
+  summary: "Get a session's state, counts and recent check-ins",
   tags,
   params: sessionParamsSchema,
   response: {
     200: defineObject({
-      session: sessionSchema,
+      state: sessionProperties.state,
       checkedInCount: countSchema,
       studentCount: countSchema,
       pendingCount: countSchema,

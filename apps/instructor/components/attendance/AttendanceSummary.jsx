@@ -1,0 +1,89 @@
+import {
+  Card,
+  formatPercent,
+  formatScore,
+  joinDetails,
+  StatRow,
+  Text,
+  theme,
+} from "@rostrum/ui";
+import countBy from "lodash/countBy";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+const COLORS_BY_STATUS = {
+  present: theme.colors.success,
+  late: theme.colors.warningChart,
+  absent: theme.colors.danger,
+  excused: theme.colors.excused,
+};
+
+/** The status counts come from `records`, so they include unsent edits; `rates` and `methodTotals` are the server's. */
+export default function AttendanceSummary({ records, methodTotals, rates }) {
+  const { t } = useTranslation("attendance");
+  const countsByStatus = countBy(
+    records.filter((record) => !record.isRemoved),
+    "status",
+  );
+  const segments = Object.entries(COLORS_BY_STATUS)
+    .map(([status, color]) => ({
+      status,
+      color,
+      count: countsByStatus[status],
+    }))
+    .filter(({ count }) => count > 0);
+
+  return (
+    <Card>
+      <StatRow
+        stats={[
+          {
+            label: t("summary.attendance"),
+            value: formatPercent(rates?.attendanceRate ?? null),
+          },
+          {
+            label: t("summary.participation"),
+            value: formatPercent(rates?.participationRate ?? null),
+          },
+          {
+            label: t("summary.averageScore"),
+            value: formatScore(rates?.averageScore ?? null),
+          },
+        ]}
+      />
+      <View aria-hidden style={styles.bar}>
+        {segments.map(({ status, color, count }) => (
+          <View
+            key={status}
+            style={[
+              styles.segment,
+              { flexGrow: count, backgroundColor: color },
+            ]}
+          />
+        ))}
+      </View>
+      <View>
+        <Text variant="caption" color="text">
+          {joinDetails(
+            ...segments.map(({ status, count }) =>
+              t(`summary.${status}`, { count }),
+            ),
+          )}
+        </Text>
+        <Text variant="caption">
+          {t("summary.methods", { replace: methodTotals })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    gap: 2,
+    overflow: "hidden",
+    borderRadius: theme.radius.round,
+  },
+  segment: { minWidth: 4, height: 14 },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  confirmAction,
+  IconButton,
+  MenuSheet,
+  showErrorToast,
+  showToast,
+} from "@rostrum/ui";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Timer from "lucide-react-native/icons/timer";
+import Trash from "lucide-react-native/icons/trash";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  useDeleteSession,
+  useReopenSession,
+} from "../../hooks/sessions/useSessions";
+
+export default function SessionMenu({ session }) {
+  const { t } = useTranslation("sessions");
+  const navigation = useNavigation();
+  const sheetRef = useRef(null);
+  const sessionId = session.id;
+  const reopenSession = useReopenSession(sessionId);
+  const deleteSession = useDeleteSession(session);
+
+  function handleReopen() {
+    reopenSession.mutate(undefined, {
+      onSuccess: () => navigation.replace("LiveSession", { sessionId }),
+      onError: showErrorToast,
+    });
+  }
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: t("delete.title"),
+      message: t("delete.message"),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await deleteSession.mutateAsync();
+      navigation.goBack();
+      showToast(t("delete.done"));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisVertical}
+        label={t("common:moreActions")}
+        isDisabled={reopenSession.isPending || deleteSession.isPending}
+        onPress={() => sheetRef.current.open()}
+      />
+      <MenuSheet
+        ref={sheetRef}
+        title={t("menu.title")}
+        items={[
+          session.canReopen && {
+            icon: RotateCcw,
+            label: t("menu.reopen"),
+            description: t("menu.reopenDescription"),
+            onPress: handleReopen,
+          },
+          {
+            icon: Timer,
+            label: t("menu.threshold"),
+            description: t("menu.thresholdDescription", {
+              count: session.lateAfterMin,
+            }),
+            onPress: () =>
+              navigation.navigate("SessionSettings", { sessionId }),
+          },
+          session.canDelete && {
+            icon: Trash,
+            label: t("menu.delete"),
+            isDestructive: true,
+            onPress: handleDelete,
+          },
+        ]}
+      />
+    </>
+  );
+}
