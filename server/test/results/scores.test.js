@@ -205,8 +205,18 @@ test("a text distribution groups equivalent answers under their commonest spelli
   const { textAnswers } = await getDistribution(app, "short_text", answers);
 
   assert.deepEqual(textAnswers, [
-    { text: "Mitochondria", count: 3, isCorrect: true },
-    { text: "Nucleus", count: 1, isCorrect: false },
+    {
+      text: "Mitochondria",
+      normalizedAnswer: "mitochondria",
+      count: 3,
+      isCorrect: true,
+    },
+    {
+      text: "Nucleus",
+      normalizedAnswer: "nucleus",
+      count: 1,
+      isCorrect: false,
+    },
   ]);
 });
 

@@ -2,8 +2,9 @@ import keyBy from "lodash-es/keyBy.js";
 import { authorizeClass } from "../access/service.js";
 import * as repository from "./repository.js";
 
-export async function listOpenRuns({ database }, { accountId }) {
-  return { items: await repository.findOwnRuns(database, { accountId }) };
+export async function listOpenRuns({ database, clock }, { accountId }) {
+  const items = await repository.findOwnRuns(database, { accountId });
+  return { items, serverTime: clock.now() };
 }
 
 export async function listOwnRuns({ database }, { accountId, classId }) {

@@ -4,7 +4,6 @@ import {
   countSchema,
   dateTimeSchema,
   defineArray,
-  defineList,
   defineNullable,
   defineObject,
   percentSchema,
@@ -98,7 +97,12 @@ export const listOpenRuns = {
   operationId: "listOpenRuns",
   summary: "List the open runs of the classes that the account attends",
   tags,
-  response: { 200: defineList(defineObject(ownRunProperties)) },
+  response: {
+    200: defineObject({
+      serverTime: dateTimeSchema,
+      items: defineArray(defineObject(ownRunProperties)),
+    }),
+  },
 };
 
 export const listOwnRuns = {

@@ -66,7 +66,13 @@ export const listQuestionRounds = {
   summary: "List the rounds of a question with every distinct text answer",
   tags,
   params: questionParamsSchema,
-  response: { 200: defineList(questionResultSchema) },
+  response: {
+    200: defineObject({
+      run: defineObject(runProperties),
+      isReadOnly: booleanSchema,
+      items: defineArray(questionResultSchema),
+    }),
+  },
 };
 
 export const correctQuestion = {

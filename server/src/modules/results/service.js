@@ -52,10 +52,16 @@ export async function listQuestionRounds(
   { database },
   { accountId, runId, questionIndex },
 ) {
-  await authorizeRun(database, { accountId, runId, permission: "read" });
+  const { run, classRecord } = await authorizeRun(database, {
+    accountId,
+    runId,
+    permission: "read",
+  });
   const rounds = await findRounds(database, { runId, questionIndex });
   if (rounds.length === 0) throw createNotFoundError();
   return {
+    run,
+    isReadOnly: classRecord.archived,
     items: await addQuestionResults(database, rounds, {
       maxTextAnswers: Infinity,
     }),

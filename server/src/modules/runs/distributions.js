@@ -1,4 +1,5 @@
 import groupBy from "lodash-es/groupBy.js";
+import pick from "lodash-es/pick.js";
 import range from "lodash-es/range.js";
 import sumBy from "lodash-es/sumBy.js";
 import { MAX_RATING } from "../responses/grading.js";
@@ -25,7 +26,9 @@ function summarizeGroups(question, groups, maxTextAnswers) {
     return {
       textAnswers: groups
         .slice(0, maxTextAnswers)
-        .map(({ text, count, isCorrect }) => ({ text, count, isCorrect })),
+        .map((group) =>
+          pick(group, ["text", "normalizedAnswer", "count", "isCorrect"]),
+        ),
     };
   }
   if (question.type === "rating") {

@@ -10,7 +10,7 @@ export const QUICK_POLL_SETTINGS = {
 export const QUICK_POLL_QUESTIONS = {
   single: {
     prompt: "Which answer do you choose?",
-    choices: ["A", "B", "C", "D"],
+    choices: ["Choice A", "Choice B", "Choice C", "Choice D"],
   },
   true_false: { prompt: "True or false?", choices: ["True", "False"] },
   rating: { prompt: "How do you rate it?", choices: [] },

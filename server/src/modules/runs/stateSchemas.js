@@ -72,6 +72,7 @@ export const distributionProperties = {
   textAnswers: defineArray(
     defineObject({
       text: stringSchema,
+      normalizedAnswer: stringSchema,
       count: countSchema,
       isCorrect: defineNullable(booleanSchema),
     }),

@@ -1,0 +1,5 @@
+export { default as AnswerVerdict } from "./AnswerVerdict";
+export { default as ChoiceList } from "./ChoiceList";
+export { default as Distribution } from "./Distribution";
+export { formatAnswer, formatKey } from "./formatAnswer";
+export { default as QuestionHeading } from "./QuestionHeading";
