@@ -9,6 +9,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import AttendanceList from "../../components/attendance/AttendanceList";
 import AttendanceSummary from "../../components/attendance/AttendanceSummary";
+import ExportPdfButton from "../../components/reports/ExportPdfButton";
 import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import SessionHeader from "../../components/sessions/SessionHeader";
 import SessionMenu from "../../components/sessions/SessionMenu";
@@ -76,6 +77,9 @@ export default function SessionResultsScreen({ navigation, route }) {
           session={session}
           actions={session.canEdit && <SessionMenu session={session} />}
         />
+      }
+      footer={
+        <ExportPdfButton classId={session.classId} sessionId={sessionId} />
       }
     >
       <AttendanceList

@@ -47,8 +47,9 @@ export async function getAttendanceHistory(
 
 /** An edit conflicts when its author had not seen `lastEdit` and the two disagree. */
 function assertNoConflict({ baseEditId, status, note }, lastEdit) {
-  if (baseEditId === undefined || !lastEdit || lastEdit.id === baseEditId)
+  if (baseEditId === undefined || !lastEdit || lastEdit.id === baseEditId) {
     return;
+  }
   const lastStatus = lastEdit.isCleared ? null : lastEdit.newStatus;
   if (lastStatus === status && lastEdit.note === note) return;
 
@@ -78,11 +79,11 @@ function wasExpected({ endedAt, recordedAt }, { enrolledAt }) {
 async function clearManualMark(transaction, { session, record }) {
   if (record.method !== "manual") return;
   const key = { session, studentId: record.studentId };
-  if (record.overriddenMethod)
+  if (record.overriddenMethod) {
     await repository.restoreOverriddenCheckIn(transaction, key);
-  else if (wasExpected(session, record))
+  } else if (wasExpected(session, record)) {
     await repository.restoreAutomaticAbsence(transaction, key);
-  else await repository.deleteRecord(transaction, key);
+  } else await repository.deleteRecord(transaction, key);
 }
 
 async function applyEdit(transaction, { session, edit }) {
@@ -92,8 +93,9 @@ async function applyEdit(transaction, { session, edit }) {
     sessionId,
     studentId,
   });
-  if (previousEdits.some((previousEdit) => previousEdit.id === id))
+  if (previousEdits.some((previousEdit) => previousEdit.id === id)) {
     return record;
+  }
   assertNoConflict(edit, previousEdits[0]);
 
   if (status === null) await clearManualMark(transaction, { session, record });
@@ -135,8 +137,9 @@ export async function createAttendanceEdit(
   );
 
   const rooms = getSessionRooms({ sessionId, classId }, "staff");
-  if (record.linkedAccountId && !record.isRemoved)
+  if (record.linkedAccountId && !record.isRemoved) {
     rooms.push(getAccountRoom(record.linkedAccountId));
+  }
   realtime.emitEvent(rooms, "attendance:update", {
     sessionId,
     classId,

@@ -40,10 +40,12 @@ export function createCheckInService(context) {
       sessionId: qr.sessionId,
     });
     if (!target) throw createSessionEndedError();
-    if (!hasValidSignature(qr, target.qrSecret))
+    if (!hasValidSignature(qr, target.qrSecret)) {
       throw createRefusal("invalid_qr");
-    if (!target.studentId && !target.requestId)
+    }
+    if (!target.studentId && !target.requestId) {
       throw createRefusal("not_in_class");
+    }
     if (isQrExpired(qr, receivedAt)) throw createRefusal("qr_expired");
     return target;
   }

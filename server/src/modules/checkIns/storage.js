@@ -72,8 +72,9 @@ async function findRefusals(database, checkIns) {
 async function emitCheckIns({ database, realtime }, recordsByCheckIn) {
   const recordsBySessionId = new Map();
   for (const [{ target }, record] of recordsByCheckIn) {
-    if (!recordsBySessionId.has(target.sessionId))
+    if (!recordsBySessionId.has(target.sessionId)) {
       recordsBySessionId.set(target.sessionId, []);
+    }
     recordsBySessionId.get(target.sessionId).push(record);
   }
 

@@ -26,8 +26,9 @@ export function countCodeAttempts({ database, clock }, attempts) {
     const failedAccountIds = [];
     const results = attempts.map(({ accountId, isCorrect }) => {
       const failures = failuresByAccountId[accountId] ?? [];
-      if (failures.length >= MAX_WRONG_CODES)
+      if (failures.length >= MAX_WRONG_CODES) {
         return createRateLimitError(failures[0].attemptedAt - windowStart);
+      }
       if (!isCorrect) {
         failuresByAccountId[accountId] = [...failures, { attemptedAt: now }];
         failedAccountIds.push(accountId);

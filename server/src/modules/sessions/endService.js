@@ -1,5 +1,6 @@
 import { addMilliseconds, MS_PER_HOUR } from "../../lib/time.js";
 import { insertAutomaticAbsences } from "../attendance/sessionRecordsRepository.js";
+import { emitRunsEnded, endSessionRuns } from "../runs/sessionRuns.js";
 import { authorizeSessionWrite } from "./access.js";
 import { emitSessionEvent } from "./events.js";
 import * as repository from "./repository.js";
@@ -13,8 +14,9 @@ async function finalizeSession(transaction, { sessionId, now }) {
     sessionId,
     now,
   });
+  const endedRuns = await endSessionRuns(transaction, { sessionId, now });
   await insertAutomaticAbsences(transaction, session);
-  return { session };
+  return { session, endedRuns };
 }
 
 /** Ends the live session of a class that the caller has locked; resolves with `undefined` when it has none. */
@@ -26,8 +28,9 @@ export async function endClassSession(transaction, { classId, now }) {
 }
 
 /** Call it after the commit with the result of `endClassSession`; it ignores `undefined`. */
-export async function emitSessionEnded(context, result) {
+export function emitSessionEnded(context, result) {
   if (!result) return;
+  emitRunsEnded(context, result.endedRuns);
   emitSessionEvent(context, "session:end", result.session);
 }
 
@@ -38,13 +41,13 @@ export async function endSession(context, { accountId, sessionId }) {
       accountId,
       sessionId,
     });
-    if (session.endedAt) return { classRecord, session };
+    if (session.endedAt) return { classRecord, session, endedRuns: [] };
     return {
       classRecord,
       ...(await finalizeSession(transaction, { sessionId, now })),
     };
   });
-  await emitSessionEnded(context, result);
+  emitSessionEnded(context, result);
   return describeStaffSession(result.session, result.classRecord, now);
 }
 
@@ -56,10 +59,14 @@ export async function deleteSession(context, { accountId, sessionId }) {
       sessionId,
       permission: "edit",
     });
+    const endedRuns = await endSessionRuns(transaction, {
+      sessionId,
+      now: context.clock.now(),
+    });
     await repository.deleteSession(transaction, sessionId);
-    return { session };
+    return { session, endedRuns };
   });
-  await emitSessionEnded(context, result);
+  emitSessionEnded(context, result);
 }
 
 function endNextStaleSession({ database, clock }) {
@@ -80,6 +87,6 @@ export async function endStaleSessions(context) {
   for (;;) {
     const result = await endNextStaleSession(context);
     if (!result) return;
-    await emitSessionEnded(context, result);
+    emitSessionEnded(context, result);
   }
 }

@@ -45,8 +45,9 @@ export async function updateSession(
         transaction,
         { accountId, sessionId },
       );
-      if (session.endedAt && mode && mode !== session.mode)
+      if (session.endedAt && mode && mode !== session.mode) {
         throw createSessionEndedError();
+      }
 
       const updatedRow = await repository.updateSessionSettings(transaction, {
         sessionId,

@@ -110,12 +110,12 @@ export async function recordPastSession(
         endedAt: startedAt,
         recordedAt: now,
       });
-      if (initialStatus === "present")
+      if (initialStatus === "present") {
         await insertPresentMarks(transaction, pastSession, {
           authorId: accountId,
           now,
         });
-      else await insertAutomaticAbsences(transaction, pastSession);
+      } else await insertAutomaticAbsences(transaction, pastSession);
       return pastSession;
     },
   );
@@ -135,8 +135,9 @@ export async function reopenSession(context, { accountId, sessionId }) {
           classLock: "update",
         },
       );
-      if (!session.endedAt)
+      if (!session.endedAt) {
         return describeStaffSession(session, classRecord, now);
+      }
       if (!isReopenable(session, classRecord, now)) {
         throw new ApiError(
           409,
