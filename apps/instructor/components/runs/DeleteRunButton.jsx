@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { confirmAction, formatDate, IconButton, showToast } from "@rostrum/ui";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { useDeleteRun } from "../../hooks/runs/useRunResults";
+
+export default function DeleteRunButton({ run }) {
+  const { t } = useTranslation("runs");
+  const navigation = useNavigation();
+  const deleteRun = useDeleteRun(run, () => {
+    navigation.goBack();
+    showToast(t("results.deleted"));
+  });
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: t("results.deleteTitle"),
+      message: t("results.deleteMessage", {
+        title: run.title,
+        time: formatDate(run.startedAt, "dateTime"),
+      }),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteRun.mutate();
+  }
+
+  return (
+    <IconButton
+      icon={Trash}
+      label={t("results.delete")}
+      isDisabled={deleteRun.isPending}
+      onPress={handleDelete}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useSubscriptions } from "@rostrum/api";
+import { useRunEvents } from "@rostrum/api/hooks/useRunEvents";
+import { listRuns } from "@rostrum/api/resources/runs";
+import { useRefetchOnFocus } from "@rostrum/ui";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { getRunListKey } from "./runKeys";
+
+const MAX_PAGE_SIZE = 100;
+
+/** The newest runs of a class that match `filters`, kept in step with other staff phones. */
+export function useRuns(classId, filters) {
+  const query = useQuery({
+    queryKey: getRunListKey(classId, filters),
+    queryFn: () => listRuns(classId, { limit: MAX_PAGE_SIZE, ...filters }),
+  });
+  useRefetchOnFocus(query);
+  useSubscriptions("class", [classId], () =>
+    query.refetch({ cancelRefetch: false }),
+  );
+  useRunEvents((event) => {
+    if (event.classId === classId) query.refetch();
+  });
+  return query;
+}
+
+export function useLiveRun(classId) {
+  return useRuns(classId, { state: "open" }).data?.items.find(
+    (run) => run.pacing === "live",
+  );
+}
+
+export function useRunHistory(classId, activityId) {
+  return useInfiniteQuery({
+    queryKey: getRunListKey(classId, "history", { activityId }),
+    queryFn: ({ pageParam }) =>
+      listRuns(classId, { activityId, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
