@@ -43,17 +43,19 @@ export async function publishActivity(context, { accountId, activityId }) {
         `Activity ${activityId} has no class and is not public.`,
       );
     }
-    if (classId)
+    if (classId) {
       await authorizeClass(transaction, {
         accountId,
         classId,
         permission: "edit",
       });
+    }
     assertHasQuestions(activity);
 
     await repository.markActivityPublished(transaction, { activityId, now });
-    if (visibility === "public")
+    if (visibility === "public") {
       await saveActivityPost(transaction, { activity, category, now });
+    }
   });
   return getActivity(context, { accountId, activityId });
 }

@@ -187,8 +187,9 @@ export async function updateActivity(
       activityId,
       questionIds,
     });
-    if (activity.visibility !== "public")
+    if (activity.visibility !== "public") {
       await deleteActivityPost(transaction, activityId);
+    }
   });
   return getActivity(context, { accountId, activityId });
 }

@@ -50,8 +50,9 @@ export function removeContent(database, contentId) {
     }
 
     const rowCount = await markCommentDeleted(transaction, contentId);
-    if (rowCount === 0)
+    if (rowCount === 0) {
       throw new Error(`No post or comment has ID ${contentId}.`);
+    }
     await repository.deleteContentReports(transaction, contentId);
     return "comment";
   });

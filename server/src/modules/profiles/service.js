@@ -56,8 +56,9 @@ export async function listBlockedProfiles({ database }, { accountId }) {
 
 export async function blockProfile(context, { accountId, profileId }) {
   // The block itself hides the profile, so a retry would otherwise get 404.
-  if (await repository.hasBlock(context.database, { accountId, profileId }))
+  if (await repository.hasBlock(context.database, { accountId, profileId })) {
     return;
+  }
   await authorizeOtherProfile(context, { accountId, profileId });
   await context.database.runTransaction(async (transaction) => {
     await repository.insertBlock(transaction, { accountId, profileId });

@@ -21,19 +21,21 @@ export const QUESTION_LIMITS = {
 const CHOICE_TYPES = ["single", "multiple", "true_false"];
 const DEFAULT_TRUE_FALSE_CHOICES = ["True", "False"];
 
+/** Commas are removed because the app and the CSV format separate tags with them. */
 export function normalizeTag(tag) {
   return tag
     .normalize("NFC")
-    .replace(/^[\s#]+/, "")
+    .replace(/[\s,]+/g, " ")
+    .replace(/^[ #]+/, "")
     .trim()
-    .replace(/\s+/g, " ")
     .toLowerCase();
 }
 
 function normalizeChoices(type, choices) {
   if (!CHOICE_TYPES.includes(type)) return [];
-  if (type === "true_false" && choices.length === 0)
+  if (type === "true_false" && choices.length === 0) {
     return DEFAULT_TRUE_FALSE_CHOICES;
+  }
   return choices.map((choice) => choice.trim());
 }
 
@@ -69,18 +71,23 @@ function exceedsLength(texts, maxLength) {
 
 function findPromptViolation({ prompt }) {
   if (prompt === "") return "prompt_missing";
-  if (exceedsLength([prompt], QUESTION_LIMITS.promptLength))
+  if (exceedsLength([prompt], QUESTION_LIMITS.promptLength)) {
     return "prompt_too_long";
+  }
 }
 
 function findChoiceViolation({ type, choices }) {
   if (!CHOICE_TYPES.includes(type)) return;
   if (choices.length < QUESTION_LIMITS.minChoices) return "too_few_choices";
-  if (choices.length > (type === "true_false" ? 2 : QUESTION_LIMITS.maxChoices))
+  if (
+    choices.length > (type === "true_false" ? 2 : QUESTION_LIMITS.maxChoices)
+  ) {
     return "too_many_choices";
+  }
   if (choices.includes("")) return "choice_empty";
-  if (exceedsLength(choices, QUESTION_LIMITS.answerLength))
+  if (exceedsLength(choices, QUESTION_LIMITS.answerLength)) {
     return "choice_too_long";
+  }
   // Case-sensitive, because "Aa" and "AA" are different genotypes.
   if (uniq(choices).length < choices.length) return "choice_repeated";
 }
@@ -88,18 +95,21 @@ function findChoiceViolation({ type, choices }) {
 function findCorrectViolation({ type, choices, correct }) {
   if (correct === null) return;
   if (!CHOICE_TYPES.includes(type)) return "key_not_allowed";
-  if (correct.some((index) => index >= choices.length))
+  if (correct.some((index) => index >= choices.length)) {
     return "key_out_of_range";
+  }
   if (type !== "multiple" && correct.length > 1) return "too_many_correct";
 }
 
 function findAcceptedAnswerViolation({ type, acceptedAnswers }) {
   if (acceptedAnswers === null) return;
   if (type !== "short_text") return "key_not_allowed";
-  if (acceptedAnswers.length > QUESTION_LIMITS.maxAcceptedAnswers)
+  if (acceptedAnswers.length > QUESTION_LIMITS.maxAcceptedAnswers) {
     return "too_many_answers";
-  if (exceedsLength(acceptedAnswers, QUESTION_LIMITS.answerLength))
+  }
+  if (exceedsLength(acceptedAnswers, QUESTION_LIMITS.answerLength)) {
     return "answer_too_long";
+  }
 }
 
 function findTagViolation({ tags }) {

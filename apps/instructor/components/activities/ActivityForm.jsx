@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useGeneratedId } from "@rostrum/api";
+import {
+  Field,
+  FormScreen,
+  SegmentedControl,
+  showToast,
+  TextField,
+  useForm,
+} from "@rostrum/ui";
+import { useTranslation } from "react-i18next";
+import { useSaveActivity } from "../../hooks/library/useActivities";
+import {
+  activityFormSchema,
+  getActivityBody,
+  getActivityFormValues,
+} from "../../utils/activities/activityForm";
+import { confirmWithdrawal } from "../../utils/community/confirmations";
+import ActivityQuestionsField from "./ActivityQuestionsField";
+import ActivitySettingsFields from "./ActivitySettingsFields";
+
+const KINDS = ["quiz", "poll"];
+
+/** Edits `activity`, or creates a draft in `defaultClassId` when it is undefined. */
+export default function ActivityForm({ activity, defaultClassId, header }) {
+  const { t } = useTranslation("activities");
+  const navigation = useNavigation();
+  const id = useGeneratedId();
+  const saving = useSaveActivity(activity?.id);
+
+  async function createDraft(values) {
+    await saving.mutateAsync({ ...getActivityBody(values), id });
+    navigation.replace("Activity", { activityId: id });
+    showToast(t("editor.draftSaved"));
+  }
+
+  async function saveChanges(values) {
+    const withdrawsPost = activity.postId !== null && !values.isPublic;
+    if (withdrawsPost && !(await confirmWithdrawal())) return;
+    await saving.mutateAsync(getActivityBody(values));
+    navigation.goBack();
+    showToast(t("editor.saved"));
+  }
+
+  const form = useForm({
+    initialValues: getActivityFormValues(activity, defaultClassId),
+    validationSchema: activityFormSchema,
+    onSubmit: activity ? saveChanges : createDraft,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      header={header}
+      submitLabel={activity ? t("common:save") : t("editor.saveDraft")}
+    >
+      <Field hint={t(`editor.kindHint.${form.values.kind}`)}>
+        <SegmentedControl
+          label={t("editor.kind")}
+          options={KINDS.map((kind) => ({
+            value: kind,
+            label: t(`common:activityKind.${kind}`),
+          }))}
+          value={form.values.kind}
+          onChange={(kind) => form.setFieldValue("kind", kind)}
+        />
+      </Field>
+      <TextField
+        name="title"
+        label={t("editor.titleField")}
+        placeholder={t("editor.titlePlaceholder")}
+        enterKeyHint="done"
+      />
+      <ActivityQuestionsField />
+      <ActivitySettingsFields isClassLocked={activity?.runCount > 0} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  confirmAction,
+  IconButton,
+  MenuSheet,
+  showErrorToast,
+  showToast,
+} from "@rostrum/ui";
+import Copy from "lucide-react-native/icons/copy";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  useDeleteActivity,
+  useDuplicateActivity,
+} from "../../hooks/library/useActivities";
+import ClassChoiceSheet from "./ClassChoiceSheet";
+
+/** The owner's header actions on the Activity screen. */
+export default function ActivityMenu({ activity }) {
+  const { t } = useTranslation("activities");
+  const navigation = useNavigation();
+  const menuRef = useRef(null);
+  const classSheetRef = useRef(null);
+  const duplication = useDuplicateActivity(activity.id);
+  const deletion = useDeleteActivity();
+
+  function handleDuplicated(copy) {
+    navigation.push("Activity", { activityId: copy.id });
+    showToast(t("duplication.done"));
+  }
+
+  function handleDeleted() {
+    navigation.goBack();
+    showToast(t("deletion.done"));
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: t("deletion.title"),
+      message: activity.postId
+        ? t("deletion.messageWithPost")
+        : t("deletion.message"),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      deletion.mutate(activity.id, {
+        onSuccess: handleDeleted,
+        onError: showErrorToast,
+      });
+  }
+
+  return (
+    <>
+      {!activity.classArchived && (
+        <IconButton
+          icon={Pencil}
+          label={t("editor.title")}
+          onPress={() =>
+            navigation.navigate("ActivityEditor", { activityId: activity.id })
+          }
+        />
+      )}
+      <IconButton
+        icon={Ellipsis}
+        label={t("common:moreActions")}
+        onPress={() => menuRef.current.open()}
+      />
+      <MenuSheet
+        ref={menuRef}
+        title={activity.title}
+        titleVariant="subtitle"
+        items={[
+          {
+            icon: Copy,
+            label: t("duplication.action"),
+            onPress: () => classSheetRef.current.open(),
+          },
+          {
+            icon: Trash,
+            label: t("deletion.action"),
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
+        ]}
+      />
+      <ClassChoiceSheet
+        ref={classSheetRef}
+        title={t("duplication.action")}
+        message={t("duplication.message")}
+        onSelect={(classId) =>
+          duplication.mutate(
+            { classId },
+            { onSuccess: handleDuplicated, onError: showErrorToast },
+          )
+        }
+      />
+    </>
+  );
+}

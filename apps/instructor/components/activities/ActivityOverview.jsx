@@ -1,0 +1,42 @@
+import { Card, joinDetails, Notice, Section, Text } from "@rostrum/ui";
+import { useTranslation } from "react-i18next";
+import AnswerPreview from "../questions/AnswerPreview";
+import QuestionCard from "../questions/QuestionCard";
+import ActivityHeading from "./ActivityHeading";
+import ActivitySharing from "./ActivitySharing";
+
+/** `isListed` is true when the students of the activity's class can see it. */
+export default function ActivityOverview({ activity, isListed }) {
+  const { t } = useTranslation("activities");
+
+  return (
+    <>
+      <Card>
+        <ActivityHeading activity={activity} />
+        <Text variant="prompt">{activity.title}</Text>
+        <Text variant="caption">
+          {joinDetails(
+            t("secondsEach", { count: activity.secondsPerQuestion }),
+            activity.checkedInOnly && t("checkedInOnly"),
+          )}
+        </Text>
+      </Card>
+      {activity.classArchived && <Notice message={t("classArchived")} />}
+      <ActivitySharing activity={activity} isListed={isListed} />
+      <Section title={t("questions:title")}>
+        {activity.questions.length === 0 && (
+          <Text color="muted">{t("noQuestions")}</Text>
+        )}
+        {activity.questions.map((question, index) => (
+          <QuestionCard
+            key={question.id}
+            question={question}
+            caption={t("questions:number", { number: index + 1 })}
+          >
+            <AnswerPreview question={question} />
+          </QuestionCard>
+        ))}
+      </Section>
+    </>
+  );
+}

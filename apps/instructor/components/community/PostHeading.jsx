@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next";
+import { describeActivity } from "../../utils/activities/describeActivity";
+import CardHeading from "../library/CardHeading";
+
+export default function PostHeading({ post }) {
+  const { t } = useTranslation("community");
+  return (
+    <CardHeading
+      label={t(`categories.${post.category}`)}
+      caption={describeActivity(post.kind, post.questionCount)}
+    />
+  );
+}

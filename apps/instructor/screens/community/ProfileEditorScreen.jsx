@@ -1,0 +1,72 @@
+import {
+  displayNameSchema,
+  useSignedInAccount,
+  useUpdateAccount,
+} from "@rostrum/account";
+import {
+  defineText,
+  FormScreen,
+  showToast,
+  StackHeader,
+  Text,
+  TextField,
+  useForm,
+} from "@rostrum/ui";
+import { useTranslation } from "react-i18next";
+import { object } from "yup";
+import PlaceholderScreen from "../../components/library/PlaceholderScreen";
+import { useProfile } from "../../hooks/community/useProfiles";
+
+const validationSchema = object({
+  displayName: displayNameSchema,
+  institution: defineText(200),
+  bio: defineText(1000),
+});
+
+export default function ProfileEditorScreen({ navigation }) {
+  const { t } = useTranslation("community");
+  const query = useProfile(useSignedInAccount().id);
+  const updating = useUpdateAccount();
+  const profile = query.data;
+  const form = useForm({
+    initialValues: {
+      displayName: profile?.displayName ?? "",
+      institution: profile?.institution ?? "",
+      bio: profile?.bio ?? "",
+    },
+    validationSchema,
+    async onSubmit(values) {
+      await updating.mutateAsync(values);
+      navigation.goBack();
+      showToast(t("profile.saved"));
+    },
+  });
+  const header = <StackHeader title={t("profile.edit")} />;
+
+  if (!profile) return <PlaceholderScreen header={header} query={query} />;
+  return (
+    <FormScreen form={form} header={header} submitLabel={t("common:save")}>
+      <TextField
+        name="displayName"
+        label={t("profile.name")}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <TextField
+        name="institution"
+        label={t("profile.institution")}
+        autoComplete="organization"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <TextField
+        name="bio"
+        label={t("profile.bio")}
+        placeholder={t("profile.bioPlaceholder")}
+        multiline
+      />
+      <Text variant="caption">{t("profile.editNote")}</Text>
+    </FormScreen>
+  );
+}

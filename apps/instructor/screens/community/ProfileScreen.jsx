@@ -1,0 +1,98 @@
+import { useSignedInAccount } from "@rostrum/account";
+import {
+  hasQueryContent,
+  IconButton,
+  MenuSheet,
+  Screen,
+  Section,
+  StackHeader,
+  Text,
+  useRefetchOnFocus,
+} from "@rostrum/ui";
+import Ban from "lucide-react-native/icons/ban";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import PostCard from "../../components/community/PostCard";
+import ProfileSummary from "../../components/community/ProfileSummary";
+import PagedList from "../../components/library/PagedList";
+import PlaceholderScreen from "../../components/library/PlaceholderScreen";
+import { useBlockConfirmation } from "../../hooks/community/useModeration";
+import { usePosts } from "../../hooks/community/usePosts";
+import { useProfile } from "../../hooks/community/useProfiles";
+
+export default function ProfileScreen({ navigation, route }) {
+  const { t } = useTranslation("community");
+  const { accountId } = route.params;
+  const isOwn = useSignedInAccount().id === accountId;
+  const menuRef = useRef(null);
+  const confirmBlock = useBlockConfirmation();
+  const profileQuery = useProfile(accountId);
+  const postsQuery = usePosts({ authorId: accountId });
+  useRefetchOnFocus(profileQuery);
+
+  if (!hasQueryContent(profileQuery)) {
+    return (
+      <PlaceholderScreen
+        header={<StackHeader title={t("profile.title")} />}
+        query={profileQuery}
+      />
+    );
+  }
+
+  const profile = profileQuery.data;
+  const menuItem = isOwn
+    ? {
+        label: t("blocked.title"),
+        onPress: () => navigation.navigate("BlockedProfiles"),
+      }
+    : {
+        label: t("block.profile"),
+        isDestructive: true,
+        onPress: () =>
+          confirmBlock({
+            profileId: accountId,
+            name: profile.displayName,
+            onBlocked: navigation.popToTop,
+          }),
+      };
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t("profile.title")}
+          actions={
+            <IconButton
+              icon={Ellipsis}
+              label={t("common:moreActions")}
+              onPress={() => menuRef.current.open()}
+            />
+          }
+        />
+      }
+    >
+      <PagedList
+        query={postsQuery}
+        renderItem={({ item }) => <PostCard post={item} />}
+        header={
+          <>
+            <ProfileSummary profile={profile} isOwn={isOwn} />
+            <Section title={t("profile.published")} />
+          </>
+        }
+        empty={
+          <Text color="muted">
+            {isOwn ? t("profile.noOwnPosts") : t("profile.noPosts")}
+          </Text>
+        }
+      />
+      <MenuSheet
+        ref={menuRef}
+        title={profile.displayName}
+        titleVariant="subtitle"
+        items={[{ icon: Ban, ...menuItem }]}
+      />
+    </Screen>
+  );
+}
