@@ -6,6 +6,10 @@ export function getDisplayToken() {
   return sessionStorage.getItem(TOKEN_STORAGE_KEY);
 }
 
+export function clearDisplayToken() {
+  sessionStorage.removeItem(TOKEN_STORAGE_KEY);
+}
+
 function sendRequest(path, options) {
   return fetch(`/api/v1${path}`, {
     ...options,
@@ -20,21 +24,17 @@ function readBody(response) {
   return response.json();
 }
 
-function requestState() {
-  return sendRequest("/displays/state", {
-    headers: { authorization: `Bearer ${getDisplayToken()}` },
-  });
+async function createDisplay() {
+  const response = await sendRequest("/displays", { method: "POST" });
+  const { displayToken } = await readBody(response);
+  sessionStorage.setItem(TOKEN_STORAGE_KEY, displayToken);
 }
 
-/** Resolves with the display's state. Without a valid token, the page becomes a new, unpaired display. */
+/** Resolves with the display's state, or with `null` when its token is revoked or expired. */
 export async function fetchState() {
-  if (getDisplayToken()) {
-    const response = await requestState();
-    if (response.status !== 401) return readBody(response);
-  }
-  const { displayToken } = await readBody(
-    await sendRequest("/displays", { method: "POST" }),
-  );
-  sessionStorage.setItem(TOKEN_STORAGE_KEY, displayToken);
-  return readBody(await requestState());
+  if (!getDisplayToken()) await createDisplay();
+  const response = await sendRequest("/displays/state", {
+    headers: { authorization: `Bearer ${getDisplayToken()}` },
+  });
+  return response.status === 401 ? null : readBody(response);
 }

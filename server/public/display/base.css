@@ -152,10 +152,13 @@ body {
   box-shadow: 0 0 0 0.3rem var(--background);
 }
 
-#full-screen {
+.controls {
   position: fixed;
   top: 0;
   right: 0;
+}
+
+.controls button {
   padding: 0.75rem 1rem;
   border: 0;
   background: none;
@@ -166,7 +169,8 @@ body {
   cursor: pointer;
 }
 
-:fullscreen #full-screen {
+:fullscreen #full-screen,
+:fullscreen #message-view[hidden] ~ .controls {
   display: none;
 }
 

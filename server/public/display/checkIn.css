@@ -3,7 +3,7 @@
   grid-template-columns: 39.5rem minmax(0, 42rem);
   place-content: center;
   align-items: center;
-  gap: 2rem;
+  gap: 3rem;
 }
 
 .check-in-details {
@@ -34,6 +34,11 @@
   -webkit-line-clamp: 2;
 }
 
+#class-name.is-long {
+  font-size: 2rem;
+  -webkit-line-clamp: 3;
+}
+
 #fallback-code {
   display: block;
   font-size: 4.5rem;
@@ -41,6 +46,7 @@
 }
 
 #check-in-view .counter {
+  margin-bottom: 0.5rem;
   font-size: 9rem;
   line-height: 0.9;
 }
@@ -56,7 +62,6 @@
 /* An online class types the code, so the code takes the QR's prominence. */
 #check-in-view[data-mode="online"] {
   grid-template-columns: 26rem minmax(0, 42rem);
-  gap: 3rem;
 }
 
 [data-mode="online"] #fallback-label {
@@ -67,6 +72,6 @@
   font-size: 8rem;
 }
 
-#check-in-view[data-mode="online"] .counter {
+#check-in-view:not([data-mode="in_class"]) .counter {
   font-size: 6rem;
 }

@@ -1,6 +1,8 @@
 import { getElement, setQrImage, setTexts, showView } from "./dom.js";
 import { formatFallbackCode, formatPercent } from "./format.js";
 
+const LONG_NAME_LENGTH = 30;
+
 function describeLateTime({ lateAt }, { timeZone }, nowMs) {
   if (nowMs > Date.parse(lateAt)) return "Check-ins now count as late";
   const time = new Date(lateAt).toLocaleTimeString(undefined, {
@@ -32,6 +34,10 @@ export function renderCheckIn({
     "join-code": classRecord.joinCode,
   });
   setQrImage(getElement("check-in-qr"), codeWindow.qrSvg);
+  getElement("class-name").classList.toggle(
+    "is-long",
+    classRecord.name.length > LONG_NAME_LENGTH,
+  );
   getElement("fallback").hidden = !codeWindow.fallbackCode;
   getElement("checked-in-bar").style.width = formatPercent(
     checkedInCount,

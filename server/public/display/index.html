@@ -76,7 +76,10 @@
         </aside>
       </section>
 
-      <button id="full-screen" type="button">Full screen</button>
+      <div class="controls">
+        <button id="restart-pairing" type="button">New pairing code</button>
+        <button id="full-screen" type="button">Full screen</button>
+      </div>
       <noscript>The Rostrum display needs JavaScript.</noscript>
     </main>
   </body>

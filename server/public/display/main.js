@@ -1,9 +1,11 @@
+import { clearDisplayToken } from "./api.js";
 import { renderCheckIn } from "./checkInView.js";
 import { getElement } from "./dom.js";
 import {
   renderDisconnected,
   renderPairing,
   renderRunStart,
+  renderUnpaired,
 } from "./messageView.js";
 import { fitQuestion, renderQuestion } from "./questionView.js";
 import { watchState } from "./watchState.js";
@@ -13,12 +15,11 @@ const RENDER_INTERVAL_MS = 250;
 // `undefined` until the first response, and `null` while the server is unreachable.
 let state;
 let clockOffsetMs = 0;
-let wasPaired = false;
 
 function renderPage() {
   if (state === undefined) return;
   if (state === null) return renderDisconnected();
-  if (state.pairingCode) return renderPairing(state.pairingCode, wasPaired);
+  if (state.pairingCode) return renderPairing(state.pairingCode);
 
   const { session, run } = state;
   const nowMs = Date.now() + clockOffsetMs;
@@ -34,7 +35,6 @@ function renderPage() {
 function handleState(nextState) {
   state = nextState;
   if (state) clockOffsetMs = Date.parse(state.serverTime) - Date.now();
-  if (state?.classRecord) wasPaired = true;
   renderPage();
 }
 
@@ -46,6 +46,12 @@ function requestWakeLock() {
     .catch((error) => console.warn("The wake lock was refused", error));
 }
 
+function restartPairing() {
+  clearDisplayToken();
+  location.reload();
+}
+
+getElement("restart-pairing").addEventListener("click", restartPairing);
 getElement("full-screen").addEventListener("click", () =>
   document.documentElement.requestFullscreen(),
 );
@@ -54,5 +60,8 @@ document.fonts.addEventListener("loadingdone", fitQuestion);
 window.addEventListener("resize", fitQuestion);
 
 requestWakeLock();
-setInterval(renderPage, RENDER_INTERVAL_MS);
-watchState(handleState);
+const renderTimer = setInterval(renderPage, RENDER_INTERVAL_MS);
+await watchState(handleState);
+clearInterval(renderTimer);
+// A new code needs a click: otherwise anyone in the room could pair an unattended projector.
+renderUnpaired();

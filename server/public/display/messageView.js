@@ -10,12 +10,20 @@ function renderMessage({ title, text, code = "", note }) {
   showView("message-view");
 }
 
-export function renderPairing(pairingCode, wasPaired) {
+export function renderPairing(pairingCode) {
   renderMessage({
-    title: wasPaired ? "No longer paired" : "Pair this display",
+    title: "Pair this display",
     text: "In the Rostrum app, start a session or live activity, tap the screen icon at the top, and enter this code.",
     code: pairingCode,
     note: "The code changes every few minutes. You never type a password here.",
+  });
+}
+
+export function renderUnpaired() {
+  renderMessage({
+    title: "That's all for now",
+    text: "The session or activity has ended, or this display was unpaired.",
+    note: "To use it again, choose “New pairing code” at the top.",
   });
 }
 

@@ -79,6 +79,7 @@
 }
 
 #question-card h1 {
+  margin-top: auto;
   font-size: 1.5em;
   line-height: 1.15;
 }
@@ -92,7 +93,7 @@
   display: flex;
   align-items: start;
   gap: 0.8em;
-  margin-block: auto;
+  margin-block: 0.3em auto;
 }
 
 .answers {
@@ -143,6 +144,10 @@
 }
 
 .answer-text {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 0.6em;
   flex: 1;
 }
 
@@ -167,10 +172,10 @@
 
 .share {
   display: grid;
-  grid-template-columns: 1fr 3.1em;
+  grid-template-columns: 1fr 2.7em;
+  gap: 0.4em;
   align-items: center;
   font-size: 0.85em;
-  text-align: right;
 }
 
 .share .track {

@@ -58,9 +58,13 @@ function createRow({ tile, text, isCorrect, shares }) {
     "li",
     { className: isCorrect ? "answer is-correct" : "answer" },
     tile && createElement("span", { className: "answer-tile" }, tile),
-    createElement("span", { className: "answer-text", dir: "auto" }, text),
-    isCorrect &&
-      createElement("span", { className: "correct-label" }, "✓ Correct"),
+    createElement(
+      "div",
+      { className: "answer-text" },
+      createElement("span", { dir: "auto" }, text),
+      isCorrect &&
+        createElement("span", { className: "correct-label" }, "✓ Correct"),
+    ),
     ...shares.map(createShare),
   );
 }

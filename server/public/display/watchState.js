@@ -1,31 +1,55 @@
-import { io } from "/socket.io/socket.io.esm.min.js";
-import { fetchState, getDisplayToken } from "./api.js";
+import { io } from "../socket.io/socket.io.esm.min.js";
+import { clearDisplayToken, fetchState, getDisplayToken } from "./api.js";
 
 const MIN_REFETCH_INTERVAL_MS = 250;
 // Polling renews the QR windows, detects a lost connection and covers a missed event.
 const POLL_INTERVAL_MS = 3000;
 
-function waitFor(durationMs) {
+const socket = io("/display", {
+  transports: ["websocket"],
+  autoConnect: false,
+  // `watchState` reconnects after each successful request, with the current token.
+  reconnection: false,
+});
+
+function connectSocket() {
+  if (socket.connected) return;
+  socket.auth = { displayToken: getDisplayToken() };
+  // Disconnecting first abandons an attempt that is still in progress.
+  socket.disconnect().connect();
+}
+
+function waitForDuration(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-/** Fetches the state after every socket event and poll interval. `onState` receives `null` after a failed request. */
+/**
+ * Fetches the state after every socket event and poll interval; `onState` receives `null` after a failed
+ * request. An expired pairing code is replaced. Resolves when the token of a paired display is revoked.
+ */
 export async function watchState(onState) {
-  const socket = io("/display", {
-    transports: ["websocket"],
-    auth: {},
-    autoConnect: false,
-    reconnection: false,
-  });
+  let isPaired = false;
+  let isRevoked = false;
+  let requestRefetch;
 
-  function connectSocket() {
-    const displayToken = getDisplayToken();
-    if (socket.connected && socket.auth.displayToken === displayToken) return;
-    socket.auth = { displayToken };
-    socket.disconnect().connect();
+  function handleResponse(state) {
+    if (state) {
+      isPaired = !state.pairingCode;
+      connectSocket();
+      onState(state);
+    } else {
+      isRevoked = isPaired;
+      socket.disconnect();
+      clearDisplayToken();
+      requestRefetch();
+    }
   }
 
-  let requestRefetch;
+  function handleFailure(error) {
+    console.warn("Fetching the display state failed", error);
+    onState(null);
+  }
+
   for (const eventName of ["display:refresh", "connect", "disconnect"]) {
     socket.on(eventName, () => requestRefetch());
   }
@@ -35,13 +59,9 @@ export async function watchState(onState) {
     const refetchRequest = new Promise((resolve) => {
       requestRefetch = resolve;
     });
-    const state = await fetchState().catch((error) => {
-      console.warn("Fetching the display state failed", error);
-      return null;
-    });
-    onState(state);
-    if (state) connectSocket();
-    await waitFor(MIN_REFETCH_INTERVAL_MS);
-    await Promise.race([refetchRequest, waitFor(POLL_INTERVAL_MS)]);
+    await fetchState().then(handleResponse, handleFailure);
+    if (isRevoked) return;
+    await waitForDuration(MIN_REFETCH_INTERVAL_MS);
+    await Promise.race([refetchRequest, waitForDuration(POLL_INTERVAL_MS)]);
   }
 }
