@@ -2,17 +2,16 @@ import { Button } from "@rostrum/ui";
 import FileDown from "lucide-react-native/icons/file-down";
 import { useTranslation } from "react-i18next";
 import { useReportExport } from "../../hooks/reports/useReports";
-import { getProgressLabel } from "../../utils/reports/getProgressLabel";
 
 /** Exports the report of `sessionId`, or without it the class report over `range`. */
 export default function ExportPdfButton({ classId, sessionId, range }) {
   const { t } = useTranslation("reports");
-  const { exportFile, isExporting, downloadPercent } = useReportExport();
+  const { exportFile, isExporting, progressLabel } = useReportExport();
 
   return (
     <Button
       icon={FileDown}
-      label={isExporting ? getProgressLabel(downloadPercent) : t("exportPdf")}
+      label={progressLabel ?? t("exportPdf")}
       isLoading={isExporting}
       onPress={() => exportFile({ classId, sessionId, range })}
     />

@@ -2,14 +2,16 @@ import { useServices } from "@rostrum/account";
 import { showRetryToast } from "@rostrum/ui";
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { FileError } from "../../utils/FileError";
 
 /**
  * Downloads a file and opens the share sheet; a failure shows a retry toast.
  * `prepareFile(variables)` resolves with `{ url, fileName, mimeType, headers? }`.
- * `downloadPercent` is `null` until the download reports its progress.
+ * `progressLabel` is `null` unless an export is in progress.
  */
 export function useFileExport(prepareFile) {
+  const { t } = useTranslation("reports");
   const { files, sharing } = useServices();
   const [downloadPercent, setDownloadPercent] = useState(null);
 
@@ -45,10 +47,15 @@ export function useFileExport(prepareFile) {
     onSettled: () => setDownloadPercent(null),
   });
 
+  const stageLabel =
+    downloadPercent === null
+      ? t("preparing")
+      : t("downloading", { percent: downloadPercent });
+
   return {
     exportFile: mutation.mutate,
     isExporting: mutation.isPending,
     variables: mutation.variables,
-    downloadPercent,
+    progressLabel: mutation.isPending ? stageLabel : null,
   };
 }

@@ -139,7 +139,7 @@ function drawSections(document, report) {
     SCORE_COLUMN,
     {
       title: "Segment",
-      width: 74,
+      width: 80,
       getCell: ({ segment }) =>
         SEGMENT_BADGES[segment] ?? { text: MISSING_VALUE },
     },

@@ -84,7 +84,7 @@ function drawSections(document, { classRecord, students, runs }) {
   drawStudentTable(document, students, [
     {
       title: "Status",
-      width: 58,
+      width: 60,
       getCell: ({ status }) => STATUS_BADGES[status],
     },
     {

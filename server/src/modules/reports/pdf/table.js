@@ -47,16 +47,10 @@ function drawRow(document, { cells, height }, fill) {
     if (tone) {
       const badgeWidth = block.lines[0].width + 2 * BADGE_PADDING_X;
       document
-        .roundedRect(
-          x - BADGE_PADDING_X,
-          y,
-          badgeWidth,
-          block.height,
-          block.height / 2,
-        )
+        .roundedRect(x, y, badgeWidth, block.height, block.height / 2)
         .fill(tone.fill);
     }
-    drawBlock(document, block, { x, y });
+    drawBlock(document, block, { x: tone ? x + BADGE_PADDING_X : x, y });
     x += block.width + 2 * CELL_PADDING_X;
   }
   drawRule(document, top + height);

@@ -1,0 +1,59 @@
+import { Badge, ListGroup, ListRow, Text } from "@rostrum/ui";
+import Minus from "lucide-react-native/icons/minus";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import { useTranslation } from "react-i18next";
+import { formatDateRange } from "../../utils/analytics/dates";
+import { METRICS } from "../../utils/analytics/metrics";
+
+export default function PeriodComparison({
+  comparison: { current, previous },
+}) {
+  const { t } = useTranslation("analytics");
+
+  function renderChange(name) {
+    if (current[name] === null || previous[name] === null) return null;
+    // The difference of the rounded values, so that it agrees with the two figures next to it.
+    const change = Math.round(current[name]) - Math.round(previous[name]);
+    if (change > 0)
+      return (
+        <Badge
+          tone="success"
+          icon={TrendingUp}
+          label={t("insights.increase", { count: change })}
+        />
+      );
+    if (change < 0)
+      return (
+        <Badge
+          tone="danger"
+          icon={TrendingDown}
+          label={t("insights.decrease", { count: -change })}
+        />
+      );
+    return <Badge icon={Minus} label={t("insights.noChange")} />;
+  }
+
+  return (
+    <>
+      <Text variant="caption">
+        {t("insights.comparedRanges", {
+          current: formatDateRange(current),
+          previous: formatDateRange(previous),
+        })}
+      </Text>
+      <ListGroup>
+        {METRICS.map(({ name, formatValue }) => (
+          <ListRow
+            key={name}
+            title={`${t(`metrics.${name}`)} ${formatValue(current[name])}`}
+            subtitle={t("insights.previousValue", {
+              value: formatValue(previous[name]),
+            })}
+            trailing={renderChange(name)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

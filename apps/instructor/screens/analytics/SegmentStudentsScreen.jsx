@@ -1,0 +1,95 @@
+import {
+  ChipGroup,
+  NoResults,
+  QueryList,
+  Screen,
+  SearchField,
+  Text,
+  useSearch,
+} from "@rostrum/ui";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import PeriodHeader from "../../components/analytics/PeriodHeader";
+import StudentFiguresRow from "../../components/analytics/StudentFiguresRow";
+import { useClassAnalytics } from "../../hooks/analytics/useAnalytics";
+import { SEGMENTS } from "../../utils/analytics/segments";
+
+// The segments that need attention come first, where they show without scrolling.
+const FILTERS = ["all", ...[...SEGMENTS].reverse()];
+
+const getStudentText = ({ name, externalId }) => `${name} ${externalId}`;
+const getStudentId = ({ studentId }) => studentId;
+
+export default function SegmentStudentsScreen({ navigation, route }) {
+  const { t } = useTranslation("analytics");
+  const { classId, period } = route.params;
+  const [filter, setFilter] = useState(route.params.segment);
+  const query = useClassAnalytics(classId, period);
+  const { searchText, setSearchText, isSearching, results } = useSearch(
+    query.data?.students,
+    getStudentText,
+  );
+  const students = useMemo(
+    () =>
+      results?.filter(({ segment }) => filter === "all" || segment === filter),
+    [results, filter],
+  );
+
+  const header = (
+    <>
+      <SearchField
+        label={t("students.search")}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ChipGroup
+        label={t("segmentsTitle")}
+        options={FILTERS.map((value) => ({
+          value,
+          label: value === "all" ? t("common:all") : t(`segments.${value}`),
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {filter !== "all" && (
+        <Text variant="caption">{t(`segmentRules.${filter}`)}</Text>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <PeriodHeader
+          title={t("students.title")}
+          classId={classId}
+          period={period}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        items={students}
+        variant="rows"
+        keyExtractor={getStudentId}
+        header={header}
+        empty={
+          <NoResults message={isSearching ? undefined : t("students.empty")} />
+        }
+        renderItem={({ item }) => (
+          <StudentFiguresRow
+            student={item}
+            hasSegmentBadge={filter === "all"}
+            onPress={() =>
+              navigation.navigate("StudentAnalytics", {
+                classId,
+                studentId: item.studentId,
+                period,
+              })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
