@@ -1,17 +1,13 @@
 import { decodeUtf8 } from "../decodeUtf8.js";
 import { FileError } from "../FileError.js";
+import { readCsvRecords } from "../readCsvRecords.js";
 import { detectColumnMapping, isHeaderRow } from "./headers.js";
-import {
-  createTooManyRowsError,
-  MAX_ROW_COUNT,
-  readRecords,
-} from "./readRecords.js";
+import { mapRecord } from "./mapRecord.js";
 import { createSkipRule, findCanvasIdColumn } from "./skipRules.js";
 
-// The request schema's limit. A cell cut to this length is still rejected as too long.
-const MAX_CELL_LENGTH = 1000;
-// "2,604,117" or "2604117.0". Groups separated by periods or spaces stay, since some institutions write IDs so.
-const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/;
+const MAX_ROW_COUNT = 3000;
+// Allows for title and staff rows, and stops early on a file that is far too long.
+const MAX_RECORD_COUNT = 2 * MAX_ROW_COUNT;
 
 /**
  * Column indexes by field. With `lastName`, `name` is the first name.
@@ -20,34 +16,12 @@ const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/;
  * @typedef {{ externalId: number, name: number, lastName?: number | null, email?: number | null, username?: number | null, hasHeader?: boolean }} ColumnMapping
  */
 
-/** Removes Brightspace's leading `#`, the `="0041"` wrapper that protects leading zeros, and number formatting. */
-function unwrapIdentifier(cell = "") {
-  const identifier = cell.replace(/^="(.*)"$/, "$1").replace(/^#/, "");
-  return FORMATTED_INTEGER_PATTERN.test(identifier)
-    ? identifier.replace(/,|\..*/g, "")
-    : identifier;
-}
-
-function toRequestValue(text) {
-  return text?.slice(0, MAX_CELL_LENGTH) || null;
-}
-
-function mapRecord({ lineNumber, cells }, columnMapping) {
-  const email = cells[columnMapping.email]?.toLowerCase();
-  const externalId =
-    columnMapping.externalId === columnMapping.email
-      ? email
-      : unwrapIdentifier(cells[columnMapping.externalId]);
-  const name = [cells[columnMapping.name], cells[columnMapping.lastName]]
-    .filter(Boolean)
-    .join(" ");
-  return {
-    lineNumber,
-    externalId: toRequestValue(externalId),
-    name: toRequestValue(name),
-    email: toRequestValue(email),
-    username: toRequestValue(unwrapIdentifier(cells[columnMapping.username])),
-  };
+function createTooManyRowsError() {
+  return new FileError({
+    code: "too_many_rows",
+    message: `The file has more than ${MAX_ROW_COUNT} student rows.`,
+    details: { maxCount: MAX_ROW_COUNT },
+  });
 }
 
 function partitionRecords(records, { header, isCanvasGradebook }) {
@@ -101,7 +75,11 @@ function findDeclaredHeader(records, columnMapping) {
  * @param {ColumnMapping} [chosenMapping] Replaces the mapping that the header implies.
  */
 export function parseRosterFile(bytes, chosenMapping) {
-  const records = readRecords(decodeUtf8(bytes));
+  const records = readCsvRecords(decodeUtf8(bytes), {
+    isHeaderRow,
+    maxRecordCount: MAX_RECORD_COUNT,
+    createTooManyRowsError,
+  });
   const detectedHeader = records.find(({ cells }) => isHeaderRow(cells));
   const header = detectedHeader ?? findDeclaredHeader(records, chosenMapping);
   const canvasIdColumn = findCanvasIdColumn(header.cells, records);

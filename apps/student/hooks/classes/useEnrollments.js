@@ -2,11 +2,9 @@ import {
   joinClass,
   listEnrollments,
   listOwnAttendance,
-  undoEnrollmentLink,
-  withdrawEnrollmentRequest,
 } from "@rostrum/api/resources/enrollments";
-import { showErrorToast } from "@rostrum/ui";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import unionBy from "lodash/unionBy";
 
 const ENROLLMENTS_KEY = ["enrollments"];
 
@@ -22,30 +20,22 @@ export function useOwnAttendance(classId) {
   });
 }
 
-/** Returns a function that refetches the enrollments and their attendance histories. */
+/** Returns a function that starts a refetch of the enrollments and their attendance histories. */
 export function useInvalidateEnrollments() {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ENROLLMENTS_KEY });
+  return function invalidateEnrollments() {
+    queryClient.invalidateQueries({ queryKey: ENROLLMENTS_KEY });
+  };
 }
 
 export function useJoinClass() {
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: joinClass,
-    onSuccess: useInvalidateEnrollments(),
-  });
-}
-
-/** Withdraws a pending request, or undoes the link to a roster row. `onCanceled` runs before the list is refetched. */
-export function useCancelEnrollment({ classId, status }, onCanceled) {
-  const invalidateEnrollments = useInvalidateEnrollments();
-  const cancelEnrollment =
-    status === "pending" ? withdrawEnrollmentRequest : undoEnrollmentLink;
-  return useMutation({
-    mutationFn: () => cancelEnrollment(classId),
-    onSuccess: () => onCanceled(),
-    onError: showErrorToast,
-    onSettled: () => {
-      invalidateEnrollments();
-    },
+    onSuccess: (enrollment) =>
+      queryClient.setQueryData(ENROLLMENTS_KEY, (list) => ({
+        items: unionBy([enrollment], list?.items, "classId"),
+      })),
+    onSettled: useInvalidateEnrollments(),
   });
 }

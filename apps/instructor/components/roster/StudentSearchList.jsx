@@ -1,0 +1,45 @@
+import { NoResults, QueryList, SearchField } from "@rostrum/ui";
+import { useTranslation } from "react-i18next";
+import { useStudentSearch } from "../../hooks/roster/useStudents";
+
+/** A searchable roster. `header` and `actions` hide during a search, so that the results fit above the keyboard. */
+export default function StudentSearchList({
+  classId,
+  status,
+  isUnlinkedOnly,
+  header,
+  actions,
+  empty,
+  renderStudent,
+}) {
+  const { t } = useTranslation("roster");
+  const { query, search } = useStudentSearch(classId, {
+    status,
+    isUnlinkedOnly,
+  });
+  const hasStudents = query.data?.length > 0;
+  const isSearching = hasStudents && search.isSearching;
+
+  return (
+    <QueryList
+      variant="rows"
+      query={query}
+      items={search.results}
+      renderItem={({ item }) => renderStudent(item)}
+      header={
+        <>
+          {!isSearching && header}
+          {hasStudents && (
+            <SearchField
+              label={t("search")}
+              value={search.searchText}
+              onChangeText={search.setSearchText}
+            />
+          )}
+          {hasStudents && !isSearching && actions}
+        </>
+      }
+      empty={isSearching ? <NoResults /> : empty}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  FormError,
+  hasQueryContent,
+  Notice,
+  QueryPlaceholder,
+  Screen,
+  ScrollContent,
+} from "@rostrum/ui";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useRosterPreview } from "../../../hooks/roster/useRosterImport";
+import ColumnMappingSection from "./ColumnMappingSection";
+import CommitFooter from "./CommitFooter";
+import PreviewGroup from "./PreviewGroup";
+import PreviewRowList from "./PreviewRowList";
+import PreviewSummary from "./PreviewSummary";
+
+export default function ImportPreview({
+  classId,
+  rosterFile,
+  header,
+  errorMessage,
+  onMappingChange,
+}) {
+  const { t } = useTranslation("roster");
+  const [removeMissing, setRemoveMissing] = useState(false);
+  const [expandedGroup, setExpandedGroup] = useState(null);
+  const query = useRosterPreview(classId, rosterFile);
+  const { name, skippedRows } = rosterFile;
+  const hasPreview = query.isEnabled && hasQueryContent(query);
+
+  if (expandedGroup) {
+    const rows = { ...query.data, skippedRows }[expandedGroup];
+    return (
+      <PreviewRowList
+        query={query}
+        fileName={name}
+        group={expandedGroup}
+        rows={rows}
+        onClose={() => setExpandedGroup(null)}
+      />
+    );
+  }
+
+  // Another mapping gives other missing students, so their removal must be chosen again.
+  function handleMappingChange(columnMapping) {
+    setRemoveMissing(false);
+    onMappingChange(columnMapping);
+  }
+
+  return (
+    <Screen
+      header={header}
+      offlineMessage={t("import.offline")}
+      footer={
+        <CommitFooter
+          classId={classId}
+          rosterFile={rosterFile}
+          preview={query.isPlaceholderData ? undefined : query.data}
+          removeMissing={removeMissing}
+        />
+      }
+    >
+      <ScrollContent>
+        <FormError message={errorMessage} />
+        {!query.isEnabled && <Notice message={t("columns.required")} />}
+        {query.isEnabled && !hasPreview && (
+          <QueryPlaceholder query={query} skeleton="card" />
+        )}
+        {hasPreview && (
+          <PreviewSummary
+            preview={query.data}
+            removeMissing={removeMissing}
+            onRemoveMissingChange={setRemoveMissing}
+            onShowAll={setExpandedGroup}
+          />
+        )}
+        <ColumnMappingSection
+          rosterFile={rosterFile}
+          onChange={handleMappingChange}
+        />
+        {hasPreview && skippedRows.length > 0 && (
+          <PreviewGroup
+            group="skippedRows"
+            rows={skippedRows}
+            onShowAll={setExpandedGroup}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { ListGroup, Notice, SwitchRow } from "@rostrum/ui";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import ImportTiles from "../ImportTiles";
+import PreviewGroup from "./PreviewGroup";
+
+const GROUPS_BY_PRIORITY = ["rejectedRows", "validRows", "duplicateRows"];
+
+/** What committing the import will do. */
+export default function PreviewSummary({
+  preview,
+  removeMissing,
+  onRemoveMissingChange,
+  onShowAll,
+}) {
+  const { t } = useTranslation("roster");
+  const [chosenGroup, setChosenGroup] = useState(null);
+  const { rejectedRows, contactUpdates, missingStudents } = preview;
+  const group =
+    chosenGroup ?? GROUPS_BY_PRIORITY.find((name) => preview[name].length > 0);
+
+  return (
+    <>
+      <ImportTiles preview={preview} value={group} onChange={setChosenGroup} />
+      <PreviewGroup group={group} rows={preview[group]} onShowAll={onShowAll} />
+      {rejectedRows.some((row) => row.reason === "scientific_notation_id") && (
+        <Notice
+          tone="warning"
+          message={t("preview.scientificNotationAdvice")}
+        />
+      )}
+      {contactUpdates.length > 0 && (
+        <Notice
+          message={t("preview.contactUpdates", {
+            count: contactUpdates.length,
+          })}
+        />
+      )}
+      {missingStudents.length > 0 && (
+        <PreviewGroup
+          group="missingStudents"
+          rows={missingStudents}
+          onShowAll={onShowAll}
+        >
+          <ListGroup>
+            <SwitchRow
+              label={t("preview.removeMissing", {
+                count: missingStudents.length,
+              })}
+              description={t("preview.removeMissingHint")}
+              value={removeMissing}
+              onChange={onRemoveMissingChange}
+            />
+          </ListGroup>
+        </PreviewGroup>
+      )}
+    </>
+  );
+}

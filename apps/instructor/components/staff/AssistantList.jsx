@@ -1,0 +1,30 @@
+import { Avatar, IconButton, ListGroup, ListRow } from "@rostrum/ui";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import { useTranslation } from "react-i18next";
+import { useRemoveAssistant } from "../../hooks/staff/useAssistants";
+
+export default function AssistantList({ classId, assistants }) {
+  const { t } = useTranslation("staff");
+  const removal = useRemoveAssistant(classId);
+
+  return (
+    <ListGroup>
+      {assistants.map((assistant) => (
+        <ListRow
+          key={assistant.id}
+          title={assistant.displayName}
+          subtitle={assistant.email}
+          leading={<Avatar name={assistant.displayName} />}
+          trailing={
+            <IconButton
+              icon={UserMinus}
+              color="danger"
+              label={t("remove.label", { displayName: assistant.displayName })}
+              onPress={() => removal.runAction(assistant)}
+            />
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

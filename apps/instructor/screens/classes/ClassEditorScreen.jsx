@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import ClassForm from "../../components/classes/ClassForm";
+import ClassSettings from "../../components/classes/ClassSettings";
+import PlaceholderScreen from "../../components/classes/PlaceholderScreen";
+import { useClass } from "../../hooks/classes/useClasses";
+
+export default function ClassEditorScreen({ route }) {
+  const { t } = useTranslation("classes");
+  const classId = route.params?.classId;
+  const query = useClass(classId);
+
+  if (!classId) return <ClassForm />;
+  if (!query.data)
+    return <PlaceholderScreen title={t("editor.editTitle")} query={query} />;
+  return <ClassSettings classRecord={query.data} />;
+}

@@ -1,0 +1,43 @@
+import {
+  hasQueryContent,
+  joinDetails,
+  Screen,
+  StackHeader,
+  useRefetchOnFocus,
+} from "@rostrum/ui";
+import { useTranslation } from "react-i18next";
+import ClassContent from "../../components/classes/ClassContent";
+import ClassFooter from "../../components/classes/ClassFooter";
+import ClassHeaderActions from "../../components/classes/ClassHeaderActions";
+import PlaceholderScreen from "../../components/classes/PlaceholderScreen";
+import { useClass } from "../../hooks/classes/useClasses";
+
+export default function ClassScreen({ route }) {
+  const { t } = useTranslation("classes");
+  const query = useClass(route.params.classId);
+  useRefetchOnFocus(query);
+  if (!hasQueryContent(query))
+    return <PlaceholderScreen title={t("class")} query={query} />;
+
+  const classRecord = query.data;
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={classRecord.name}
+          subtitle={joinDetails(
+            classRecord.term,
+            t(`common:mode.${classRecord.defaultMode}`),
+          )}
+          actions={<ClassHeaderActions classRecord={classRecord} />}
+        />
+      }
+      offlineMessage={
+        classRecord.archived ? undefined : t("common:liveNeedsConnection")
+      }
+      footer={<ClassFooter classRecord={classRecord} />}
+    >
+      <ClassContent classRecord={classRecord} />
+    </Screen>
+  );
+}
