@@ -1,11 +1,14 @@
 import { MS_PER_MINUTE } from "../../lib/time.js";
+import { createCheckInEmitter } from "./events.js";
 import * as schemas from "./schemas.js";
 import { createCheckInService } from "./service.js";
 import { purgeWrongCodeAttempts } from "./wrongCodeLimit.js";
 
 export default async function registerCheckInRoutes(app) {
   const { context } = app;
-  const { createCheckIn } = createCheckInService(context);
+  const emitter = createCheckInEmitter(context);
+  const { createCheckIn } = createCheckInService(context, emitter.emitCheckIn);
+  app.addHook("onClose", async () => emitter.waitUntilDrained());
 
   app.post(
     "/check-ins",

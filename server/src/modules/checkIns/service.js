@@ -13,7 +13,7 @@ import { storeCheckIns, storePendingCheckIns } from "./storage.js";
 import { countCodeAttempts } from "./wrongCodeLimit.js";
 
 /** Every database step has its own batch queue, so a burst costs a few statements per batch and none per request. */
-export function createCheckInService(context) {
+export function createCheckInService(context, emitCheckIn) {
   const { database } = context;
   const findSessionTarget = createBatchQueue((lookups) =>
     findSessionTargets(database, lookups),
@@ -25,10 +25,10 @@ export function createCheckInService(context) {
     countCodeAttempts(context, attempts),
   );
   const storeCheckIn = createBatchQueue((checkIns) =>
-    storeCheckIns(context, checkIns),
+    storeCheckIns(database, checkIns),
   );
   const storePendingCheckIn = createBatchQueue((checkIns) =>
-    storePendingCheckIns(context, checkIns),
+    storePendingCheckIns(database, checkIns),
   );
 
   async function verifyQrPayload({ accountId, qrPayload, receivedAt }) {
@@ -81,15 +81,10 @@ export function createCheckInService(context) {
     const record = await (target.studentId
       ? storeCheckIn(checkIn)
       : storePendingCheckIn(checkIn));
-    return (
-      record && {
-        status: record.status,
-        checkedInAt: record.checkedInAt,
-        sessionId,
-        classId,
-        className,
-      }
-    );
+    if (!record) return undefined;
+    if (target.studentId) emitCheckIn(record);
+    const { status, checkedInAt } = record;
+    return { status, checkedInAt, sessionId, classId, className };
   }
 
   async function createCheckIn(request) {

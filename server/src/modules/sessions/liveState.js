@@ -1,8 +1,6 @@
-import { createNotFoundError } from "../../lib/errors.js";
 import { authorizeSession } from "./access.js";
 import { getCodeWindows } from "./checkInCodes.js";
 import {
-  countPendingRequests,
   findRecentCheckIns,
   findSessionCounts,
 } from "./liveStateRepository.js";
@@ -15,13 +13,9 @@ export async function getLiveState({ database }, { accountId, sessionId }) {
     sessionId,
     permission: "read",
   });
-  const [counts] = await findSessionCounts(database, [sessionId]);
-  if (!counts) throw createNotFoundError();
   return {
     state: describeSession(session).state,
-    checkedInCount: counts.checkedInCount,
-    studentCount: counts.studentCount,
-    pendingCount: await countPendingRequests(database, session.classId),
+    ...(await findSessionCounts(database, session)),
     recentCheckIns: await findRecentCheckIns(database, sessionId),
   };
 }
@@ -46,12 +40,15 @@ export async function getCheckInCodes(
  */
 export async function getSessionDisplayState({ database, clock }, sessionId) {
   const session = await findSession(database, sessionId);
-  const [counts] = await findSessionCounts(database, [sessionId]);
-  if (!session || !counts) return undefined;
+  if (!session) return undefined;
+  const { checkedInCount, studentCount } = await findSessionCounts(
+    database,
+    session,
+  );
   return {
     ...describeSession(session),
-    checkedInCount: counts.checkedInCount,
-    studentCount: counts.studentCount,
+    checkedInCount,
+    studentCount,
     windows: session.endedAt ? [] : getCodeWindows(session, clock.now()),
   };
 }

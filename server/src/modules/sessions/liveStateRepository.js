@@ -1,20 +1,26 @@
 const RECENT_CHECK_IN_COUNT = 5;
 
-/**
- * Counts the enrolled students of each session, and those of them who are present or late.
- * It has no join between records and students, whose plan would be quadratic with stale table statistics.
- */
-export function findSessionCounts(database, sessionIds) {
+// Enrolled students who are present or late. A join to `students` could be quadratic with stale table statistics.
+const CHECKED_IN_COUNT = `(
+  SELECT count(*) FROM attendance_records
+  WHERE session_id = session.id AND status IN ('present', 'late')
+    AND student_id <> ALL (ARRAY(SELECT id FROM students WHERE class_id = session.class_id AND status = 'removed'))
+) AS checked_in_count`;
+
+export function findCheckedInCounts(database, sessionIds) {
   return database.queryRows(
-    `SELECT session.id AS session_id, session.class_id,
-            (SELECT count(*) FROM students WHERE class_id = session.class_id AND status = 'enrolled') AS student_count,
-            (SELECT count(*) FROM attendance_records
-             WHERE session_id = session.id AND status IN ('present', 'late')
-               AND student_id <> ALL (ARRAY(SELECT id FROM students WHERE class_id = session.class_id AND status = 'removed'))
-            ) AS checked_in_count
-     FROM sessions session
-     WHERE session.id = ANY($1)`,
+    `SELECT id AS session_id, class_id, ${CHECKED_IN_COUNT} FROM sessions session WHERE id = ANY($1)`,
     [sessionIds],
+  );
+}
+
+export function findSessionCounts(database, session) {
+  return database.queryRow(
+    `SELECT ${CHECKED_IN_COUNT},
+            (SELECT count(*) FROM students WHERE class_id = $2 AND status = 'enrolled') AS student_count,
+            (SELECT count(*) FROM enrollment_requests WHERE class_id = $2) AS pending_count
+     FROM (VALUES ($1::uuid, $2::uuid)) AS session (id, class_id)`,
+    [session.id, session.classId],
   );
 }
 
@@ -31,12 +37,4 @@ export function findRecentCheckIns(database, sessionId) {
      ORDER BY record.checked_in_at DESC, record.student_id`,
     [sessionId, RECENT_CHECK_IN_COUNT],
   );
-}
-
-export async function countPendingRequests(database, classId) {
-  const { count } = await database.queryRow(
-    "SELECT count(*) FROM enrollment_requests WHERE class_id = $1",
-    [classId],
-  );
-  return count;
 }

@@ -32,14 +32,16 @@ export function lockStaleSession(transaction, cutoff) {
 /** Newest first. The totals cover enrolled students, and are zero for the live session. */
 export function findSessionsWithTotals(database, classId) {
   return database.queryRows(
-    `SELECT session.*, totals.*, get_percent(totals.attended_count, totals.expected_count) AS attendance_rate
-     FROM sessions session
-     CROSS JOIN LATERAL (
-       SELECT count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS expected_count
+    `WITH totals AS MATERIALIZED (
+       SELECT session_id, count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS expected_count
        FROM counted_attendance
-       WHERE session_id = session.id
-         AND student_id NOT IN (SELECT id FROM students WHERE class_id = $1 AND status = 'removed')
-     ) totals
+       WHERE class_id = $1 AND student_id NOT IN (SELECT id FROM students WHERE class_id = $1 AND status = 'removed')
+       GROUP BY session_id
+     )
+     SELECT session.*, coalesce(attended_count, 0) AS attended_count, coalesce(expected_count, 0) AS expected_count,
+            get_percent(attended_count, expected_count) AS attendance_rate
+     FROM sessions session
+     LEFT JOIN totals ON totals.session_id = session.id
      WHERE session.class_id = $1
      ORDER BY session.started_at DESC, session.id`,
     [classId],
