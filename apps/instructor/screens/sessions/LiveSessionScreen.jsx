@@ -19,6 +19,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import DisplayButton from "../../components/display/DisplayButton";
+import LaunchActivityButton from "../../components/runs/LaunchActivityButton";
 import CheckInCodes from "../../components/sessions/CheckInCodes";
 import CheckInPanel from "../../components/sessions/CheckInPanel";
 import EndSessionButton from "../../components/sessions/EndSessionButton";
@@ -88,6 +89,7 @@ export default function LiveSessionScreen({ navigation, route }) {
   );
   const actions = (
     <ButtonRow>
+      <LaunchActivityButton session={session} />
       <EndSessionButton sessionId={sessionId} />
     </ButtonRow>
   );

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import AttendanceList from "../../components/attendance/AttendanceList";
 import AttendanceSummary from "../../components/attendance/AttendanceSummary";
 import ExportPdfButton from "../../components/reports/ExportPdfButton";
+import SessionRuns from "../../components/runs/SessionRuns";
 import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import SessionHeader from "../../components/sessions/SessionHeader";
 import SessionMenu from "../../components/sessions/SessionMenu";
@@ -66,6 +67,7 @@ export default function SessionResultsScreen({ navigation, route }) {
           rates={summary}
         />
       )}
+      <SessionRuns session={session} />
     </>
   );
 
