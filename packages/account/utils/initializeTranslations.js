@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import "intl-pluralrules";
 import { commonLocale } from "@rostrum/ui";
+import answersLocale from "@rostrum/ui/answers/en.json";
 import { use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 import accountLocale from "../locales/en/account.json";
@@ -10,6 +11,7 @@ export function initializeTranslations(appLocales) {
   const namespaces = {
     common: commonLocale,
     account: accountLocale,
+    answers: answersLocale,
     ...appLocales,
   };
   const errors = Object.assign(

@@ -20,8 +20,7 @@ function getChoiceRows(question, rounds) {
       ? RATING_LABELS.map((text, index) => ({ tile: String(index + 1), text }))
       : question.choices.map((text, index) => ({
           tile: CHOICE_LETTERS[index],
-          // The choices of a quick poll are the letters themselves.
-          text: text === CHOICE_LETTERS[index] ? "" : text,
+          text,
           isCorrect: question.correct?.includes(index),
         }));
   return rows.map((row, index) => ({
