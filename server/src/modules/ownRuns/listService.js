@@ -3,7 +3,7 @@ import { authorizeClass } from "../access/service.js";
 import * as repository from "./repository.js";
 
 export async function listOpenRuns({ database, clock }, { accountId }) {
-  const items = await repository.findOwnRuns(database, { accountId });
+  const items = await repository.findOwnOpenRuns(database, accountId);
   return { items, serverTime: clock.now() };
 }
 
@@ -13,10 +13,13 @@ export async function listOwnRuns({ database }, { accountId, classId }) {
     classId,
     permission: "attend",
   });
-  const runs = await repository.findOwnRuns(database, { accountId, classId });
+  const runs = await repository.findOwnClassRuns(database, {
+    accountId,
+    classId,
+  });
   const results = await repository.findOwnResults(database, {
     runIds: runs.map((run) => run.id),
-    studentId,
+    studentIds: [studentId],
   });
   const resultsByRunId = keyBy(results, "runId");
   return {

@@ -23,12 +23,16 @@ export function findOwnRounds(database, { runId, studentId, accountId }) {
 
 export function findParticipant(database, { studentId, sessionId }) {
   return database.queryRow(
-    `SELECT time_multiplier,
-            EXISTS (
-              SELECT FROM attendance_records
-              WHERE session_id = $2 AND student_id = $1 AND status IN ('present', 'late')
-            ) AS is_checked_in
-     FROM students WHERE id = $1`,
+    {
+      name: "findParticipant",
+      text: `
+        SELECT time_multiplier,
+               EXISTS (
+                 SELECT FROM attendance_records
+                 WHERE session_id = $2 AND student_id = $1 AND status IN ('present', 'late')
+               ) AS is_checked_in
+        FROM students WHERE id = $1`,
+    },
     [studentId, sessionId],
   );
 }
@@ -46,17 +50,20 @@ export function insertTimer(
 }
 
 /**
- * The student's result in each of the ended `runIds`. Anyone can link to a roster row, so a run from
- * before the link has a row only when this account made all of the roster row's responses to it.
+ * Each student's result in each of the ended `runIds`. Anyone can link to a roster row, so a run from
+ * before the link has a row only when the linked account made all of the roster row's responses to it.
  */
-export function findOwnResults(database, { runIds, studentId }) {
+export function findOwnResults(database, { runIds, studentIds }) {
   return database.queryRows(
-    `WITH totals AS MATERIALIZED (SELECT * FROM get_run_totals($1, $2))
-     SELECT run.id AS run_id, totals.score, totals.correct_count, totals.scored_count,
+    `WITH totals AS MATERIALIZED (
+       SELECT * FROM get_run_totals($1, CASE WHEN cardinality($2::uuid[]) = 1 THEN $2[1] END)
+       WHERE student_id = ANY($2)
+     )
+     SELECT run.id AS run_id, student.id AS student_id, totals.score, totals.correct_count, totals.scored_count,
             EXISTS (SELECT FROM run_excusals WHERE run_id = run.id AND student_id = student.id) AS excused
      FROM runs run
-     JOIN students student ON student.id = $2
-     LEFT JOIN totals ON totals.run_id = run.id
+     JOIN students student ON student.id = ANY($2)
+     LEFT JOIN totals ON totals.run_id = run.id AND totals.student_id = student.id
      WHERE run.id = ANY($1) AND run.ended_at IS NOT NULL
        AND (run.started_at >= student.linked_at OR (
          SELECT bool_and(response.account_id IS NOT DISTINCT FROM student.account_id)
@@ -64,30 +71,41 @@ export function findOwnResults(database, { runIds, studentId }) {
          JOIN responses response ON response.run_question_id = question.id AND response.student_id = student.id
          WHERE question.run_id = run.id
        ))`,
-    [runIds, studentId],
+    [runIds, studentIds],
   );
 }
 
-/** With `classId`, every run of that class; without, the open runs of the account's active classes. */
-export function findOwnRuns(database, { accountId, classId }) {
+function defineOwnRunsStatement(name, condition) {
+  const text = `
+    SELECT run.*, progress.*
+    FROM students student
+    JOIN classes class ON class.id = student.class_id AND class.deleted_at IS NULL
+    JOIN (${SELECT_RUN}) run ON run.class_id = class.id
+    CROSS JOIN LATERAL (
+      SELECT count(DISTINCT question.question_index) FILTER (WHERE EXISTS (
+               SELECT FROM responses WHERE run_question_id = question.id AND account_id = $1
+             )) AS response_count,
+             count(*) FILTER (WHERE EXISTS (
+               SELECT FROM question_timers WHERE run_question_id = question.id AND student_id = student.id
+             )) AS started_count
+      FROM run_questions question
+      WHERE question.run_id = run.id
+    ) progress
+    WHERE student.account_id = $1 AND student.status = 'enrolled' AND ${condition}
+    ORDER BY run.started_at DESC, run.id`;
+  return { name, text };
+}
+
+export function findOwnOpenRuns(database, accountId) {
   return database.queryRows(
-    `SELECT run.*, progress.*
-     FROM students student
-     JOIN classes class ON class.id = student.class_id AND class.deleted_at IS NULL
-     JOIN (${SELECT_RUN}) run ON run.class_id = class.id
-     CROSS JOIN LATERAL (
-       SELECT count(DISTINCT question.question_index) FILTER (WHERE EXISTS (
-                SELECT FROM responses WHERE run_question_id = question.id AND account_id = $1
-              )) AS response_count,
-              count(*) FILTER (WHERE EXISTS (
-                SELECT FROM question_timers WHERE run_question_id = question.id AND student_id = student.id
-              )) AS started_count
-       FROM run_questions question
-       WHERE question.run_id = run.id
-     ) progress
-     WHERE student.account_id = $1 AND student.status = 'enrolled'
-       AND (class.id = $2 OR ($2 IS NULL AND run.ended_at IS NULL AND NOT class.archived))
-     ORDER BY run.started_at DESC, run.id`,
+    defineOwnRunsStatement("findOwnOpenRuns", "run.ended_at IS NULL"),
+    [accountId],
+  );
+}
+
+export function findOwnClassRuns(database, { accountId, classId }) {
+  return database.queryRows(
+    defineOwnRunsStatement("findOwnClassRuns", "class.id = $2"),
     [accountId, classId],
   );
 }

@@ -1,7 +1,9 @@
+import keyBy from "lodash-es/keyBy.js";
 import uniq from "lodash-es/uniq.js";
 import zipObject from "lodash-es/zipObject.js";
 import { createBatchQueue } from "../../lib/batchQueue.js";
 import { getPublicQuestions, getPublicRunState } from "../runs/publicState.js";
+import { findOwnResults } from "./repository.js";
 
 function createRunLoader(loadRun) {
   return createBatchQueue(async (runIds) => {
@@ -12,12 +14,25 @@ function createRunLoader(loadRun) {
   });
 }
 
-/** A whole class asks for the same run at once, so concurrent requests share one read of its public state. */
+function createOwnResultLoader(database) {
+  const getKey = ({ runId, studentId }) => `${runId} ${studentId}`;
+  return createBatchQueue(async (requests) => {
+    const results = await findOwnResults(database, {
+      runIds: uniq(requests.map((request) => request.runId)),
+      studentIds: uniq(requests.map((request) => request.studentId)),
+    });
+    const resultsByKey = keyBy(results, getKey);
+    return requests.map((request) => resultsByKey[getKey(request)] ?? null);
+  });
+}
+
+/** A whole class asks for the same run at once, so concurrent requests share their reads. */
 export function createSharedLoaders(database) {
   return {
     loadRunState: createRunLoader((runId) =>
       getPublicRunState(database, runId),
     ),
+    loadOwnResult: createOwnResultLoader(database),
     loadQuestions: createRunLoader((runId) =>
       getPublicQuestions(database, { runId }),
     ),

@@ -140,7 +140,7 @@ export async function startQuestion(
 
 /** A self-paced question that the student never started stays hidden until it is revealed. */
 export async function getRunReview(context, { accountId, runId }) {
-  const { database, loadQuestions } = context;
+  const { database, loadQuestions, loadOwnResult } = context;
   const { run, studentId } = await authorizeStudent(context, {
     accountId,
     runId,
@@ -152,10 +152,7 @@ export async function getRunReview(context, { accountId, runId }) {
     studentId,
     accountId,
   });
-  const [result = null] = await repository.findOwnResults(database, {
-    runIds: [runId],
-    studentId,
-  });
+  const result = await loadOwnResult({ runId, studentId });
 
   function isVisible(question) {
     const round = ownRounds.find(
@@ -171,11 +168,9 @@ export async function getRunReview(context, { accountId, runId }) {
   return {
     run,
     result,
-    items: questions
-      .filter(isVisible)
-      .map((question) => ({
-        question,
-        response: getOwnResponse(question, ownRounds),
-      })),
+    items: questions.filter(isVisible).map((question) => ({
+      question,
+      response: getOwnResponse(question, ownRounds),
+    })),
   };
 }
