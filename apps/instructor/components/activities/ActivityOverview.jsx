@@ -2,6 +2,7 @@ import { Card, joinDetails, Notice, Section, Text } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import AnswerPreview from "../questions/AnswerPreview";
 import QuestionCard from "../questions/QuestionCard";
+import ActivityRuns from "../runs/ActivityRuns";
 import ActivityHeading from "./ActivityHeading";
 import ActivitySharing from "./ActivitySharing";
 
@@ -22,6 +23,7 @@ export default function ActivityOverview({ activity, isListed }) {
         </Text>
       </Card>
       {activity.classArchived && <Notice message={t("classArchived")} />}
+      {isListed && <ActivityRuns activity={activity} />}
       <ActivitySharing activity={activity} isListed={isListed} />
       <Section title={t("questions:title")}>
         {activity.questions.length === 0 && (

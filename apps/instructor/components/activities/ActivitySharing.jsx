@@ -24,6 +24,9 @@ export default function ActivitySharing({ activity, isListed }) {
   const { publishPost, withdrawPost } = usePostPublishing();
   const { id: activityId, postId, category, title } = activity;
   const isOwner = activity.role === "owner";
+  const canShareLink = isListed && !activity.classArchived;
+  const canPublishPost =
+    isOwner && postId === null && activity.questions.length > 0;
   const managesPost = isOwner && postId !== null;
 
   function shareLink() {
@@ -33,37 +36,7 @@ export default function ActivitySharing({ activity, isListed }) {
       .catch(showErrorToast);
   }
 
-  const rows = [
-    isListed &&
-      !activity.classArchived && {
-        icon: Share,
-        title: t("sharing.link"),
-        subtitle: t("sharing.linkHint"),
-        onPress: shareLink,
-      },
-    isOwner &&
-      !postId &&
-      activity.questions.length > 0 && {
-        icon: Users,
-        title: t("sharing.publish"),
-        subtitle: t("sharing.publishHint"),
-        onPress: () => categorySheetRef.current.open(),
-      },
-    managesPost && {
-      icon: Users,
-      title: t("sharing.viewPost"),
-      subtitle: t(`community:categories.${category}`),
-      onPress: () => navigation.navigate("Post", { postId }),
-    },
-    managesPost && {
-      icon: Undo2,
-      title: t("community:withdrawal.action"),
-      color: "danger",
-      trailing: null,
-      onPress: () => withdrawPost(postId),
-    },
-  ].filter(Boolean);
-  if (rows.length === 0) return null;
+  if (!canShareLink && !canPublishPost && !managesPost) return null;
 
   return (
     <Section title={t("sharing.title")}>
@@ -78,9 +51,39 @@ export default function ActivitySharing({ activity, isListed }) {
         />
       )}
       <ListGroup>
-        {rows.map((row) => (
-          <ListRow key={row.title} {...row} />
-        ))}
+        {canShareLink && (
+          <ListRow
+            icon={Share}
+            title={t("sharing.link")}
+            subtitle={t("sharing.linkHint")}
+            onPress={shareLink}
+          />
+        )}
+        {canPublishPost && (
+          <ListRow
+            icon={Users}
+            title={t("sharing.publish")}
+            subtitle={t("sharing.publishHint")}
+            onPress={() => categorySheetRef.current.open()}
+          />
+        )}
+        {managesPost && (
+          <ListRow
+            icon={Users}
+            title={t("sharing.viewPost")}
+            subtitle={t(`community:categories.${category}`)}
+            onPress={() => navigation.navigate("Post", { postId })}
+          />
+        )}
+        {managesPost && (
+          <ListRow
+            icon={Undo2}
+            title={t("community:withdrawal.action")}
+            color="danger"
+            trailing={null}
+            onPress={() => withdrawPost(postId)}
+          />
+        )}
       </ListGroup>
       <CategorySheet
         ref={categorySheetRef}

@@ -4,6 +4,7 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { useClassActivities } from "../../hooks/library/useActivities";
+import ClassRuns from "../runs/ClassRuns";
 import ActivityCard from "./ActivityCard";
 
 /** The Activities body of the class screen, below `header`. */
@@ -25,7 +26,12 @@ export default function ClassActivityList({ classRecord, header }) {
       query={query}
       items={query.data?.items}
       renderItem={({ item }) => <ActivityCard activity={item} />}
-      header={header}
+      header={
+        <>
+          {header}
+          <ClassRuns classId={classRecord.id} />
+        </>
+      }
       footer={canCreate && <Button {...createAction} />}
       empty={
         <EmptyState

@@ -20,7 +20,7 @@ import { useProfile } from "../../hooks/community/useProfiles";
 const validationSchema = object({
   displayName: displayNameSchema,
   institution: defineText(200),
-  bio: defineText(1000),
+  bio: defineText(500),
 });
 
 export default function ProfileEditorScreen({ navigation }) {
