@@ -1,8 +1,9 @@
 const UNIQUE_VIOLATION = "23505";
 const FOREIGN_KEY_VIOLATION = "23503";
 
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources,
+// object not in prerequisite state (a database that refuses connections), operator intervention.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|55|57)/;
 const SOCKET_ERROR_CODES = [
   "ECONNREFUSED",
   "ECONNRESET",

@@ -5,7 +5,7 @@ import { createInterface } from "node:readline";
 import { generateToken } from "../../src/lib/secrets.js";
 
 const ENTRY_POINT = path.join(import.meta.dirname, "../../src/server.js");
-const SIGNING_SECRET = generateToken();
+export const SIGNING_SECRET = generateToken();
 
 /** Starts the production entry point on a free loopback port; `settings` are its environment variables. */
 export async function startServerProcess(settings) {

@@ -3,19 +3,27 @@ import { io } from "socket.io-client";
 
 const EVENT_TIMEOUT_MS = 10_000;
 
-/** Connects as `actor` and disconnects after test `t`. Rejects when the server refuses the token. */
-export function connectSocket(t, app, actor) {
-  const socket = io(app.listeningOrigin, {
+/** Resolves with a connected socket, or rejects when the server refuses `auth`. */
+export function openSocket(url, auth) {
+  const socket = io(url, {
     transports: ["websocket"],
-    auth: { authToken: actor?.authToken },
+    auth,
     forceNew: true,
     reconnection: false,
   });
-  t.after(() => socket.disconnect());
   return new Promise((resolve, reject) => {
     socket.once("connect", () => resolve(socket));
     socket.once("connect_error", reject);
   });
+}
+
+/** Connects as `actor` and disconnects after test `t`. */
+export async function connectSocket(t, app, actor) {
+  const socket = await openSocket(app.listeningOrigin, {
+    authToken: actor?.authToken,
+  });
+  t.after(() => socket.disconnect());
+  return socket;
 }
 
 /** Resolves with the acknowledgement `{ ok, code? }`. */
