@@ -1,7 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/query-persist-client-core";
 import { QueryClient } from "@tanstack/react-query";
 import { clearAccountStorage, getAccountStorageKey } from "./accountStorage";
+import { chunkedStorage } from "./chunkedStorage";
 
 const CACHE_NAME = "query";
 // Increment when a cached response shape changes incompatibly.
@@ -19,7 +19,7 @@ function shouldRetryQuery(failureCount, error) {
 /** Queries are stored per account in AsyncStorage, one value each. A query opts out with `persister: undefined`. */
 export function createQueryClient(accountId) {
   const persister = createQueryPersister({
-    storage: AsyncStorage,
+    storage: chunkedStorage,
     prefix: getAccountStorageKey(accountId, CACHE_NAME),
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,

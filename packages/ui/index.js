@@ -29,6 +29,7 @@ export { default as Notice } from "./components/Notice";
 export { default as OptionCard } from "./components/OptionCard";
 export { default as OverlayHost } from "./components/OverlayHost";
 export { default as PasswordField } from "./components/PasswordField";
+export { default as PlaceholderScreen } from "./components/PlaceholderScreen";
 export { default as ProgressBar } from "./components/ProgressBar";
 export { default as QueryList } from "./components/QueryList";
 export { default as QueryPlaceholder } from "./components/QueryPlaceholder";

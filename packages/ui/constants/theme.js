@@ -16,6 +16,8 @@ const colors = {
   warningFill: "#FBE3B8",
   warningChart: "#D68F1E",
   danger: "#B3261E",
+  // Not a palette key, so it is the same on every background.
+  onDangerFill: "#B3261E",
   dangerFill: "#F9DCD7",
   excused: "#57479B",
   excusedFill: "#E6E0F5",
@@ -82,7 +84,7 @@ export const theme = {
     info: { colorName: "brand", fill: colors.brandTint },
     success: { colorName: "success", fill: colors.successFill },
     warning: { colorName: "warning", fill: colors.warningFill },
-    danger: { colorName: "danger", fill: colors.dangerFill },
+    danger: { colorName: "onDangerFill", fill: colors.dangerFill },
     excused: { colorName: "excused", fill: colors.excusedFill },
   },
 

@@ -1,11 +1,13 @@
 import { useFormik } from "formik";
-import { useRef } from "react";
+import isEqual from "lodash/isEqual";
+import { useEffect, useRef } from "react";
 import { getErrorMessage } from "../utils/getErrorMessage";
 
 /**
  * `useFormik` with shared failure handling. `onSubmit` receives the values cast by `validationSchema`.
  * When it rejects, the message goes to the field that `fieldsByErrorCode` names, otherwise to
- * `form.status`. A submit during another submit is ignored.
+ * `form.status`. A submit during another submit is ignored. New `initialValues`, such as a refetch
+ * of cached data, replace the form's values only while the user has changed nothing.
  */
 export function useForm({
   onSubmit,
@@ -29,7 +31,7 @@ export function useForm({
     }
   }
 
-  return useFormik({
+  const form = useFormik({
     ...formikOptions,
     validationSchema,
     async onSubmit(values, helpers) {
@@ -38,4 +40,16 @@ export function useForm({
       submissionRef.current = null;
     },
   });
+
+  const { initialValues } = formikOptions;
+  const { resetForm } = form;
+  const shouldReset =
+    !form.dirty &&
+    !form.isSubmitting &&
+    !isEqual(initialValues, form.initialValues);
+  useEffect(() => {
+    if (shouldReset) resetForm({ values: initialValues });
+  }, [shouldReset, resetForm, initialValues]);
+
+  return form;
 }

@@ -25,3 +25,11 @@ export const optionalEmailSchema = defineText(254).matches(
     excludeEmptyString: true,
   },
 );
+
+/** A typed code of `length` characters; spaces and hyphens are ignored. */
+export function defineCode(length, getMessage) {
+  return string()
+    .transform((code) => code.replace(/[\s-]/g, ""))
+    .required(getMessage)
+    .length(length, getMessage);
+}

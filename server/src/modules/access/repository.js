@@ -5,7 +5,10 @@ const LOCK_CLAUSES = {
 
 export function findClassMembership(database, { accountId, classId, lock }) {
   return database.queryRow(
-    `SELECT class.id, class.owner_id, class.name, class.term, class.join_code, class.default_mode,
+    {
+      // Prepared, because planning it takes longer than running it.
+      name: `findClassMembership:${lock}`,
+      text: `SELECT class.id, class.owner_id, class.name, class.term, class.join_code, class.default_mode,
             class.time_zone, class.external_id_type, class.archived, class.created_at,
             owner.plan, owner.plan_expires_at,
             CASE
@@ -20,6 +23,7 @@ export function findClassMembership(database, { accountId, classId, lock }) {
        ON student.class_id = class.id AND student.account_id = $1 AND student.status = 'enrolled'
      WHERE class.id = $2 AND class.deleted_at IS NULL
      ${lock ? LOCK_CLAUSES[lock] : ""}`,
+    },
     [accountId, classId],
   );
 }
