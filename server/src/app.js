@@ -50,10 +50,8 @@ export async function buildApp({ config, clock, mailer, receiptVerifier }) {
 
   await app.register(errors);
   await app.register(validation);
-  // Upgrading requests would break the projector page on a server without TLS.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  // The plugin rebuilds this header per request, and JSON needs none; /display and /docs set their own.
+  await app.register(helmet, { contentSecurityPolicy: false });
   // Any origin is safe because credentials are bearer tokens, never cookies.
   await app.register(cors, {
     methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],

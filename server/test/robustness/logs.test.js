@@ -52,11 +52,11 @@ test("logs at level trace contain no password, token, code or URL signature", as
       readResetCode: () => RESET_CODE,
     };
     const { authToken } = scenario.actors[operation.roles[0]];
-    const request = await prepareRequest(
-      operation,
-      scenario,
-      client.requestJson,
-    );
+    // Without a mailer the request for a reset code fails, which must not stop the test.
+    const sendPrerequisite = operation.requiresStandIn
+      ? client.sendRequest
+      : client.requestJson;
+    const request = await prepareRequest(operation, scenario, sendPrerequisite);
     const response = await client.sendRequest(
       { authToken },
       formatRoute(operation, request),

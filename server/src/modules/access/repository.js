@@ -1,6 +1,7 @@
 const LOCK_CLAUSES = {
   share: "FOR SHARE OF class",
   update: "FOR NO KEY UPDATE OF class",
+  delete: "FOR UPDATE OF class",
 };
 
 export function findClassMembership(database, { accountId, classId, lock }) {

@@ -21,7 +21,7 @@ const PERMISSIONS = {
  * and the owner's `plan` and `planExpiresAt`. `lock` locks the class row in a transaction.
  * An undefined `classId` gives 404, so callers can pass `row?.classId`.
  *
- * @param {{ accountId: string, classId?: string, permission: keyof typeof PERMISSIONS, lock?: "share" | "update" }} request
+ * @param {{ accountId: string, classId?: string, permission: keyof typeof PERMISSIONS, lock?: "share" | "update" | "delete" }} request
  */
 export async function authorizeClass(
   database,
