@@ -1,6 +1,7 @@
 import { QueryList, Row, Text, TextButton, theme } from "@rostrum/ui";
 import xor from "lodash/xor";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import AnswerPreview from "../questions/AnswerPreview";
 import QuestionCard from "../questions/QuestionCard";
 
