@@ -1,0 +1,34 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import DatePicker from "../../services/DatePicker";
+
+const selectDate = Platform.select({
+  ios: (date) =>
+    fireEvent(screen.getByLabelText("From"), "change", {
+      nativeEvent: { timestamp: date.getTime() },
+    }),
+  android(date) {
+    jest
+      .spyOn(DateTimePickerAndroid, "open")
+      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    return fireEvent.press(screen.getByRole("button"));
+  },
+});
+
+test("DatePicker reports the date that the platform picker selects", async () => {
+  const handleChange = jest.fn();
+  const selectedDate = new Date("2027-02-01T10:00:00Z");
+  await render(
+    <DatePicker
+      label="From"
+      mode="date"
+      value={new Date("2027-01-11T10:00:00Z")}
+      onChange={handleChange}
+    />,
+  );
+
+  await selectDate(selectedDate);
+
+  expect(handleChange).toHaveBeenCalledWith(selectedDate);
+});
