@@ -97,8 +97,9 @@ export function createAttendanceHistory(app, student, statuses) {
 }
 
 function describeResponse(question, value) {
-  if (question.type === "rating")
+  if (question.type === "rating") {
     return { answer: { rating: value }, normalizedAnswer: String(value) };
+  }
   if (question.type === "short_text") {
     const normalizedAnswer = value.toLowerCase();
     return {

@@ -15,7 +15,7 @@ export async function extractTextBoxes(pdfBytes) {
     const { items } = await page.getTextContent();
     for (const { str: text, width, height, transform } of items) {
       const [left, bottom] = transform.slice(4);
-      if (text.trim() !== "")
+      if (text.trim() !== "") {
         boxes.push({
           pageNumber,
           text,
@@ -24,6 +24,7 @@ export async function extractTextBoxes(pdfBytes) {
           bottom,
           top: bottom + height,
         });
+      }
     }
   }
   return boxes;

@@ -31,8 +31,9 @@ export async function loadComparison(
     classRecord,
     ranges.previous,
   );
-  if (previousScope.sessions.length + previousScope.runs.length === 0)
+  if (previousScope.sessions.length + previousScope.runs.length === 0) {
     return null;
+  }
 
   const currentScope = await loadRangeScope(
     database,

@@ -47,8 +47,9 @@ export function classifyStudent(rates) {
     const metConditions = conditions.filter((condition) =>
       isConditionMet(rates, condition),
     );
-    if (metConditions.length >= minMetCount)
+    if (metConditions.length >= minMetCount) {
       return { segment, conditions: metConditions };
+    }
   }
   return {
     segment: "steady",

@@ -1,9 +1,8 @@
-import round from "lodash-es/round.js";
 import { getLocalDate } from "../analytics/ranges.js";
 
 /** Returns a number with at most two decimals, or a blank cell for `null`. */
 export function formatGrade(percent) {
-  return percent === null ? "" : round(percent, 2);
+  return percent === null ? "" : Math.round(percent * 100) / 100;
 }
 
 function getQuizScore(student, run, missedQuiz) {

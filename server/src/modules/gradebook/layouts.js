@@ -1,9 +1,6 @@
 import { DateTime } from "luxon";
-import Papa from "papaparse";
 import { buildGradeColumns, formatGrade } from "./gradeColumns.js";
 
-// papaparse's default pattern does not match a value that contains a line break.
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 // Canvas drops a column whose title contains one of these phrases.
 const CANVAS_RESERVED_PATTERN = /(final|current) (score)/gi;
 const POINTS_POSSIBLE = 100;
@@ -26,20 +23,7 @@ function countStatus(student, sessions, status) {
     .length;
 }
 
-function buildRows(columns, students) {
-  return [
-    columns.map((column) => column.title),
-    ...students.map((student) =>
-      columns.map((column) => column.getCell(student) ?? ""),
-    ),
-  ];
-}
-
-function formatCsv(rows, options) {
-  return Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, ...options });
-}
-
-function formatSpreadsheet(gradebook) {
+function buildSpreadsheetTable(gradebook) {
   const sessionColumns = gradebook.sessions.map(({ id, startedAt }) =>
     defineColumn(
       DateTime.fromJSDate(startedAt, { zone: gradebook.timeZone }).toFormat(
@@ -68,12 +52,10 @@ function formatSpreadsheet(gradebook) {
     ),
     ...sessionColumns,
   ];
-  return (
-    Papa.BYTE_ORDER_MARK + formatCsv(buildRows(columns, gradebook.students))
-  );
+  return { columns, hasByteOrderMark: true };
 }
 
-function formatCanvas(gradebook) {
+function buildCanvasTable(gradebook) {
   const gradeColumns = buildGradeColumns(gradebook, (title) =>
     title.replace(CANVAS_RESERVED_PATTERN, "$1-$2"),
   );
@@ -88,7 +70,6 @@ function formatCanvas(gradebook) {
     defineColumn("Section"),
     ...gradeColumns,
   ];
-  const [header, ...rows] = buildRows(columns, gradebook.students);
   const pointsRow = [
     "Points Possible",
     "",
@@ -97,10 +78,10 @@ function formatCanvas(gradebook) {
     "",
     ...gradeColumns.map(() => POINTS_POSSIBLE),
   ];
-  return formatCsv([header, pointsRow, ...rows]);
+  return { columns, extraHeaderRows: [pointsRow] };
 }
 
-function formatMoodle(gradebook) {
+function buildMoodleTable(gradebook) {
   const columns = [
     defineColumn("ID number", (student) =>
       student.externalIdType === "email" ? null : student.externalId,
@@ -108,20 +89,20 @@ function formatMoodle(gradebook) {
     defineColumn("Email address", getEmail),
     ...buildGradeColumns(gradebook),
   ];
-  return formatCsv(buildRows(columns, gradebook.students));
+  return { columns };
 }
 
-function formatBlackboard(gradebook) {
+function buildBlackboardTable(gradebook) {
   const columns = [
     defineColumn("Last Name", (student) => student.name),
     defineColumn("First Name"),
     defineColumn("Username", (student) => student.username),
     ...buildGradeColumns(gradebook),
   ];
-  return formatCsv(buildRows(columns, gradebook.students), { quotes: true });
+  return { columns, isQuoted: true };
 }
 
-function formatBrightspace(gradebook) {
+function buildBrightspaceTable(gradebook) {
   const columns = [
     defineColumn("OrgDefinedId", (student) => `#${student.externalId}`),
     ...buildGradeColumns(gradebook).map(({ title, getCell }) =>
@@ -129,13 +110,14 @@ function formatBrightspace(gradebook) {
     ),
     defineColumn("End-of-Line Indicator", () => "#"),
   ];
-  return formatCsv(buildRows(columns, gradebook.students));
+  return { columns };
 }
 
-export const FORMATTERS_BY_LAYOUT = {
-  spreadsheet: formatSpreadsheet,
-  canvas: formatCanvas,
-  moodle: formatMoodle,
-  blackboard: formatBlackboard,
-  brightspace: formatBrightspace,
+/** Each builder returns the `table` argument of `formatCsv`. */
+export const TABLE_BUILDERS_BY_LAYOUT = {
+  spreadsheet: buildSpreadsheetTable,
+  canvas: buildCanvasTable,
+  moodle: buildMoodleTable,
+  blackboard: buildBlackboardTable,
+  brightspace: buildBrightspaceTable,
 };

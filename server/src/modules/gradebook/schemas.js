@@ -5,7 +5,7 @@ import {
   defineObject,
   stringSchema,
 } from "../../lib/schemas.js";
-import { FORMATTERS_BY_LAYOUT } from "./layouts.js";
+import { TABLE_BUILDERS_BY_LAYOUT } from "./layouts.js";
 
 const tags = ["gradebook"];
 
@@ -35,7 +35,7 @@ export const exportGradebook = {
     {},
     {
       layout: {
-        ...defineEnum(Object.keys(FORMATTERS_BY_LAYOUT)),
+        ...defineEnum(Object.keys(TABLE_BUILDERS_BY_LAYOUT)),
         default: "spreadsheet",
       },
       missedQuiz: { ...defineEnum(["blank", "zero"]), default: "blank" },

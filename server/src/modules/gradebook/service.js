@@ -3,7 +3,8 @@ import union from "lodash-es/union.js";
 import { authorizeClass } from "../access/service.js";
 import { EMPTY_FIGURES, loadRangeScope } from "../analytics/figures.js";
 import { findEnrolledStudents } from "../analytics/repository.js";
-import { FORMATTERS_BY_LAYOUT } from "./layouts.js";
+import { formatCsv } from "./csv.js";
+import { TABLE_BUILDERS_BY_LAYOUT } from "./layouts.js";
 import * as repository from "./repository.js";
 
 // No plan limits an export, so it covers the class's whole history.
@@ -75,11 +76,11 @@ export async function exportGradebook(
   { layout, missedQuiz, ...request },
 ) {
   const outline = await loadGradebookOutline(database, request);
-  return FORMATTERS_BY_LAYOUT[layout]({
-    students: await loadStudentGrades(database, outline),
+  const table = TABLE_BUILDERS_BY_LAYOUT[layout]({
     sessions: outline.scope.sessions,
     quizRuns: outline.quizRuns,
     timeZone: outline.classRecord.timeZone,
     missedQuiz,
   });
+  return formatCsv(table, await loadStudentGrades(database, outline));
 }

@@ -8,7 +8,7 @@ function getCaller({ accountId, protocol, host }) {
 
 export default async function registerReportRoutes(app) {
   const { context } = app;
-  context.reportRenderer = createReportRenderer();
+  context.reportRenderer = createReportRenderer(app.log);
   app.addHook("onClose", () => context.reportRenderer.close());
 
   app.post(

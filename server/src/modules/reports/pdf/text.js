@@ -1,4 +1,5 @@
 import { LineBreaker } from "linebreak";
+import memoize from "lodash-es/memoize.js";
 import sumBy from "lodash-es/sumBy.js";
 import { getTextDirection, splitGraphemes, splitTextRuns } from "./textRuns.js";
 
@@ -34,24 +35,34 @@ function splitWords(text) {
   return words;
 }
 
-function wrapText(text, isWithinWidth) {
-  if (isWithinWidth(text)) return [text];
+function wrapText(text, { maxWidth, getWidth }) {
+  if (getWidth(text) <= maxWidth) return [text];
   const tokens = splitWords(text).flatMap((word) =>
-    isWithinWidth(word) ? [word] : splitGraphemes(word),
+    getWidth(word.trimEnd()) <= maxWidth ? [word] : splitGraphemes(word),
   );
-  const lines = [tokens[0]];
-  for (const token of tokens.slice(1)) {
-    if (isWithinWidth(lines.at(-1) + token)) lines[lines.length - 1] += token;
-    else lines.push(token);
+
+  const lines = [];
+  let lineWidth = Infinity;
+  for (const token of tokens) {
+    if (lineWidth + getWidth(token.trimEnd()) > maxWidth) {
+      lines.push("");
+      lineWidth = 0;
+    }
+    lines[lines.length - 1] += token;
+    lineWidth += getWidth(token);
   }
-  return lines;
+  return lines.map((line) => line.trim());
 }
 
-function truncateLines(lines, maxLines, isWithinWidth) {
+function truncateLines(lines, { maxWidth, maxLines, getWidth }) {
   if (lines.length <= maxLines) return lines;
-  const graphemes = splitGraphemes(lines[maxLines - 1].trimEnd());
-  while (graphemes.length > 0 && !isWithinWidth(graphemes.join("") + ELLIPSIS))
+  const graphemes = splitGraphemes(lines[maxLines - 1]);
+  while (
+    graphemes.length > 0 &&
+    getWidth(graphemes.join("") + ELLIPSIS) > maxWidth
+  ) {
     graphemes.pop();
+  }
   return [...lines.slice(0, maxLines - 1), graphemes.join("") + ELLIPSIS];
 }
 
@@ -66,14 +77,16 @@ export function layOutText(
     .replace(/[\s\p{Control}]+/gu, " ")
     .trim();
   const style = { ...textStyle, direction: getTextDirection(normalizedText) };
-  const isWithinWidth = (line) =>
-    measureText(document, line.trimEnd(), style) <= width;
-
-  const lines = truncateLines(
-    wrapText(normalizedText, isWithinWidth),
+  const getLine = memoize((lineText) => layOutLine(document, lineText, style));
+  const frame = {
+    maxWidth: width,
     maxLines,
-    isWithinWidth,
-  ).map((line) => layOutLine(document, line.trimEnd(), style));
+    getWidth: (lineText) => getLine(lineText).width,
+  };
+
+  const lines = truncateLines(wrapText(normalizedText, frame), frame).map(
+    getLine,
+  );
   return {
     lines,
     style,

@@ -28,9 +28,9 @@ function splitLogicalRuns(line, fontName, levels) {
       (isRightToLeft && bidi.getMirroredCharacter(segment)) || segment;
     const font = findFont(fontName, text);
     const previousRun = runs.at(-1);
-    if (previousRun?.font === font && previousRun.level === level)
+    if (previousRun?.font === font && previousRun.level === level) {
       previousRun.text += text;
-    else runs.push({ text, font, level, isRightToLeft, startIndex: index });
+    } else runs.push({ text, font, level, isRightToLeft, startIndex: index });
   }
   return runs;
 }
@@ -47,15 +47,16 @@ function orientRun({ text, font, isRightToLeft }) {
       isReversedByFontkit === isRightToLeft
         ? text
         : splitGraphemes(text).reverse().join(""),
-    // Without `features`, pdfkit lays out each word separately, from left to right.
-    features: isReversedByFontkit ? [] : undefined,
+    // Without `features`, pdfkit caches the layout of each word and joins the words from left to right.
+    features: isReversedByFontkit && text.includes(" ") ? [] : undefined,
   };
 }
 
 /** Splits `line` into runs of one font and one bidi level, in left-to-right drawing order. */
 export function splitTextRuns(line, { fontName, direction }) {
-  if (ASCII_PATTERN.test(line) && direction === "ltr")
+  if (ASCII_PATTERN.test(line) && direction === "ltr") {
     return [{ text: line, font: getBrandFont(fontName) }];
+  }
 
   const embedding = bidi.getEmbeddingLevels(line, direction);
   const visualOrder = bidi.getReorderedIndices(line, embedding);
