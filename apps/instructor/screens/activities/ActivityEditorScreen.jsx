@@ -1,7 +1,6 @@
-import { StackHeader } from "@rostrum/ui";
+import { PlaceholderScreen, StackHeader } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import ActivityForm from "../../components/activities/ActivityForm";
-import PlaceholderScreen from "../../components/library/PlaceholderScreen";
 import { useActivity } from "../../hooks/library/useActivities";
 
 export default function ActivityEditorScreen({ route }) {

@@ -1,9 +1,14 @@
-import { hasQueryContent, QueryView, Screen, StackHeader } from "@rostrum/ui";
+import {
+  hasQueryContent,
+  PlaceholderScreen,
+  QueryView,
+  Screen,
+  StackHeader,
+} from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import ActivityMenu from "../../components/activities/ActivityMenu";
 import ActivityOverview from "../../components/activities/ActivityOverview";
 import PublishButton from "../../components/activities/PublishButton";
-import PlaceholderScreen from "../../components/library/PlaceholderScreen";
 import { useActivity } from "../../hooks/library/useActivities";
 
 export default function ActivityScreen({ route }) {

@@ -1,6 +1,7 @@
 import { useSignedInAccount } from "@rostrum/account";
 import {
   hasQueryContent,
+  PlaceholderScreen,
   Screen,
   SegmentedControl,
   StackHeader,
@@ -14,7 +15,6 @@ import PostImportActions from "../../components/community/PostImportActions";
 import PostMenu from "../../components/community/PostMenu";
 import PostQuestionList from "../../components/community/PostQuestionList";
 import PostSummary from "../../components/community/PostSummary";
-import PlaceholderScreen from "../../components/library/PlaceholderScreen";
 import { useCommentForm } from "../../hooks/community/useCommentForm";
 import { usePost } from "../../hooks/community/usePosts";
 

@@ -6,6 +6,7 @@ import {
 import {
   defineText,
   FormScreen,
+  PlaceholderScreen,
   showToast,
   StackHeader,
   Text,
@@ -14,7 +15,6 @@ import {
 } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
-import PlaceholderScreen from "../../components/library/PlaceholderScreen";
 import { useProfile } from "../../hooks/community/useProfiles";
 
 const validationSchema = object({

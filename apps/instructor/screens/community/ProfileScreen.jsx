@@ -3,6 +3,7 @@ import {
   hasQueryContent,
   IconButton,
   MenuSheet,
+  PlaceholderScreen,
   Screen,
   Section,
   StackHeader,
@@ -16,7 +17,6 @@ import { useTranslation } from "react-i18next";
 import PostCard from "../../components/community/PostCard";
 import ProfileSummary from "../../components/community/ProfileSummary";
 import PagedList from "../../components/library/PagedList";
-import PlaceholderScreen from "../../components/library/PlaceholderScreen";
 import { useBlockConfirmation } from "../../hooks/community/useModeration";
 import { usePosts } from "../../hooks/community/usePosts";
 import { useProfile } from "../../hooks/community/useProfiles";

@@ -1,6 +1,5 @@
-import { StackHeader } from "@rostrum/ui";
+import { PlaceholderScreen, StackHeader } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
-import PlaceholderScreen from "../../components/library/PlaceholderScreen";
 import QuestionForm from "../../components/questions/QuestionForm";
 import { returnQuestions } from "../../hooks/library/useReturnedQuestions";
 import { useQuestion } from "../../hooks/library/useQuestions";
