@@ -42,7 +42,6 @@ export default function ClassForm({ classRecord, canDiscard, children }) {
       defaultMode: classRecord?.defaultMode ?? "in_class",
       timeZone: classRecord?.timeZone ?? deviceTimeZone,
     },
-    enableReinitialize: true,
     validationSchema,
     async onSubmit(fields) {
       const { id } = await saveClass(fields);

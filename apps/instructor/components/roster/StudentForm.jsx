@@ -46,7 +46,6 @@ export default function StudentForm({ classId, student }) {
       username: student?.username ?? "",
       timeMultiplier: student?.timeMultiplier ?? 1,
     },
-    enableReinitialize: true,
     validationSchema,
     fieldsByErrorCode: { external_id_taken: "externalId" },
     async onSubmit(fields) {

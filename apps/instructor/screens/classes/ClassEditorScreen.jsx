@@ -1,7 +1,7 @@
+import { PlaceholderScreen, StackHeader } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import ClassForm from "../../components/classes/ClassForm";
 import ClassSettings from "../../components/classes/ClassSettings";
-import PlaceholderScreen from "../../components/classes/PlaceholderScreen";
 import { useClass } from "../../hooks/classes/useClasses";
 
 export default function ClassEditorScreen({ route }) {
@@ -11,6 +11,11 @@ export default function ClassEditorScreen({ route }) {
 
   if (!classId) return <ClassForm />;
   if (!query.data)
-    return <PlaceholderScreen title={t("editor.editTitle")} query={query} />;
+    return (
+      <PlaceholderScreen
+        header={<StackHeader title={t("editor.editTitle")} />}
+        query={query}
+      />
+    );
   return <ClassSettings classRecord={query.data} />;
 }

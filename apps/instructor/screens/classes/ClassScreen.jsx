@@ -1,6 +1,7 @@
 import {
   hasQueryContent,
   joinDetails,
+  PlaceholderScreen,
   Screen,
   StackHeader,
   useRefetchOnFocus,
@@ -9,7 +10,6 @@ import { useTranslation } from "react-i18next";
 import ClassContent from "../../components/classes/ClassContent";
 import ClassFooter from "../../components/classes/ClassFooter";
 import ClassHeaderActions from "../../components/classes/ClassHeaderActions";
-import PlaceholderScreen from "../../components/classes/PlaceholderScreen";
 import { useClass } from "../../hooks/classes/useClasses";
 
 export default function ClassScreen({ route }) {
@@ -17,7 +17,12 @@ export default function ClassScreen({ route }) {
   const query = useClass(route.params.classId);
   useRefetchOnFocus(query);
   if (!hasQueryContent(query))
-    return <PlaceholderScreen title={t("class")} query={query} />;
+    return (
+      <PlaceholderScreen
+        header={<StackHeader title={t("class")} />}
+        query={query}
+      />
+    );
 
   const classRecord = query.data;
   return (

@@ -1,5 +1,5 @@
+import { PlaceholderScreen, StackHeader } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
-import PlaceholderScreen from "../../components/classes/PlaceholderScreen";
 import StudentForm from "../../components/roster/StudentForm";
 import { useStudent } from "../../hooks/roster/useStudents";
 
@@ -9,6 +9,11 @@ export default function StudentEditorScreen({ route }) {
   const query = useStudent(classId, studentId);
 
   if (studentId && !query.data)
-    return <PlaceholderScreen title={t("editor.editTitle")} query={query} />;
+    return (
+      <PlaceholderScreen
+        header={<StackHeader title={t("editor.editTitle")} />}
+        query={query}
+      />
+    );
   return <StudentForm classId={classId} student={query.data} />;
 }

@@ -1,4 +1,5 @@
 import {
+  defineCode,
   FormScreen,
   showToast,
   StackHeader,
@@ -8,18 +9,15 @@ import {
 } from "@rostrum/ui";
 import { t as translate } from "i18next";
 import { useTranslation } from "react-i18next";
-import { object, string } from "yup";
+import { object } from "yup";
 import { useRedeemInvite } from "../../hooks/staff/useAssistants";
 
 const INVITE_CODE_LENGTH = 8;
 
-const getCodeMessage = () => translate("staff:join.codeInvalid");
-
 const validationSchema = object({
-  code: string()
-    .transform((code) => code.replace(/[\s-]/g, ""))
-    .required(getCodeMessage)
-    .length(INVITE_CODE_LENGTH, getCodeMessage),
+  code: defineCode(INVITE_CODE_LENGTH, () =>
+    translate("staff:join.codeInvalid"),
+  ),
 });
 
 export default function AssistantJoinScreen({ navigation }) {

@@ -1,5 +1,6 @@
 import { useServices, useSignedInAccount } from "@rostrum/account";
 import {
+  defineCode,
   defineText,
   FormScreen,
   showToast,
@@ -11,18 +12,15 @@ import { t as translate } from "i18next";
 import IdCard from "lucide-react-native/icons/id-card";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { object, string } from "yup";
+import { object } from "yup";
 import { useJoinClass } from "../../hooks/classes/useEnrollments";
 
 const JOIN_CODE_LENGTH = 6;
 
-const getCodeMessage = () => translate("classes:join.codeInvalid");
-
 const validationSchema = object({
-  joinCode: string()
-    .transform((code) => code.replace(/[\s-]/g, ""))
-    .required(getCodeMessage)
-    .length(JOIN_CODE_LENGTH, getCodeMessage),
+  joinCode: defineCode(JOIN_CODE_LENGTH, () =>
+    translate("classes:join.codeInvalid"),
+  ),
   externalId: defineText(254),
 });
 

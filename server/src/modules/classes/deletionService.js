@@ -34,7 +34,7 @@ export async function deleteClass(context, { accountId, classId }) {
   const now = context.clock.now();
   const { endResult, memberAccountIds } = await runClassTransaction(
     context.database,
-    { accountId, classId, permission: "administer" },
+    { accountId, classId, permission: "administer", lock: "delete" },
     async (transaction, classRecord) => {
       const endResult = await endSessionAndRuns(transaction, { classId, now });
       const memberAccountIds = await listMemberAccountIds(transaction, classId);

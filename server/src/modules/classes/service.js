@@ -82,7 +82,7 @@ export async function assertClassCapacity(transaction, { owner, now }) {
 /** Runs `callback(transaction, classRecord)` while no other request can change the class or its roster. */
 export function runClassTransaction(
   database,
-  { accountId, classId, permission },
+  { accountId, classId, permission, lock = "update" },
   callback,
 ) {
   return database.runTransaction(async (transaction) => {
@@ -90,7 +90,7 @@ export function runClassTransaction(
       accountId,
       classId,
       permission,
-      lock: "update",
+      lock,
     });
     return callback(transaction, classRecord);
   });
