@@ -1,10 +1,115 @@
-import { getVisibleText, pressButton } from "../support/actions.js";
-import { expect, test } from "../support/fixtures.js";
-import { captureScreen } from "../support/screenshots.js";
+import { createTaughtClass } from "../../server/test/support/accountFactories.js";
+import {
+  createAccount,
+  TEST_PASSWORD,
+} from "../../server/test/support/factories.js";
+import {
+  captureWithText,
+  getLatestResetCode,
+  openAccount,
+  submitSignIn,
+} from "../support/accountActions.js";
+import { fillField, pressButton } from "../support/actions.js";
+import { test } from "../support/fixtures.js";
+import { captureLoadStates } from "../support/screenshots.js";
 
-test("sign-in with validation errors", async ({ openApp }) => {
+const LONG_NAME =
+  "Maria de los Ángeles Fernández-Villanueva y Montenegro-Okafor";
+
+for (const appName of ["instructor", "student"]) {
+  test(`${appName} sign-in and sign-up`, async ({ openApp }) => {
+    const page = await openApp(appName);
+    await pressButton(page, "Sign in");
+    await captureWithText(
+      page,
+      "Enter your email",
+      `${appName}-sign-in-invalid`,
+    );
+    await submitSignIn(page, "a.okafor@example.edu", TEST_PASSWORD);
+    await captureWithText(
+      page,
+      "Wrong email or password",
+      `${appName}-sign-in-refused`,
+    );
+    await pressButton(page, /Create an account/);
+    await captureWithText(page, "Full name", `${appName}-sign-up`);
+  });
+}
+
+test("password reset", async ({ app, openApp }) => {
+  const { email } = await createAccount(app, { email: "a.okafor@example.edu" });
   const page = await openApp("instructor");
-  await pressButton(page, "Sign in");
-  await expect(getVisibleText(page, "Enter your email")).toBeVisible();
-  await captureScreen(page, "instructor-sign-in-invalid");
+  await fillField(page, "Email", email);
+  await pressButton(page, "Forgot password?");
+  await captureWithText(page, "Reset password", "instructor-reset-email");
+  await pressButton(page, "Send code");
+  await fillField(page, "6-digit code", "4829");
+  await pressButton(page, "Continue");
+  await captureWithText(
+    page,
+    "Enter the 6 digits from the email",
+    "instructor-reset-code-invalid",
+  );
+  await fillField(page, "6-digit code", getLatestResetCode(app));
+  await pressButton(page, "Continue");
+  await captureWithText(page, "Choose a password", "instructor-reset-password");
+});
+
+test("student account settings", async ({ app, openApp }) => {
+  const account = await createAccount(app, {
+    displayName: LONG_NAME,
+    email: "m.fernandez-villanueva@students.example.edu",
+  });
+  const page = await openApp("student", account);
+  await openAccount(page, "student");
+  await captureWithText(page, "Settings", "student-account");
+  await pressButton(page, "Edit name");
+  await captureWithText(page, "Full name", "student-edit-name");
+  await pressButton(page, "Back");
+  await pressButton(page, "Sign out");
+  await captureWithText(page, "Sign out?", "student-sign-out");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Change password");
+  await fillField(page, "New password", "short");
+  await pressButton(page, "Save password");
+  await captureWithText(
+    page,
+    "Enter a password",
+    "student-change-password-invalid",
+  );
+});
+
+test("student account deletion", async ({ app, openApp }) => {
+  const { student } = await createTaughtClass(app);
+  const page = await openApp("student", student);
+  async function openScreen() {
+    await openAccount(page, "student");
+    await pressButton(page, "Delete account");
+  }
+
+  await openScreen();
+  await captureWithText(page, "What stays", "student-delete-account");
+  await captureLoadStates(page, "student-delete-account", {
+    urlPattern: "**/api/v1/account/deletion",
+    openScreen,
+  });
+});
+
+test("instructor account deletion", async ({ app, openApp }) => {
+  const { owner } = await createTaughtClass(app);
+  const page = await openApp("instructor", owner);
+  await openAccount(page, "instructor");
+  await pressButton(page, "Delete account");
+  await captureWithText(
+    page,
+    "Stored PDF reports",
+    "instructor-delete-account",
+  );
+  await fillField(page, "Your password", TEST_PASSWORD);
+  await pressButton(page, "Delete my account");
+  await captureWithText(
+    page,
+    "Delete your account?",
+    "instructor-delete-account-dialog",
+  );
 });

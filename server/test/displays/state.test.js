@@ -127,7 +127,12 @@ test("the state has the text answers, without their authors, after the reveal", 
   const { run } = await getDisplayState(app, display);
 
   assert.deepEqual(run.question.distribution.textAnswers, [
-    { text: "ribosomes", count: 1, isCorrect: false },
+    {
+      text: "ribosomes",
+      normalizedAnswer: "ribosomes",
+      count: 1,
+      isCorrect: false,
+    },
   ]);
 });
 

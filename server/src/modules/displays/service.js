@@ -77,7 +77,7 @@ export async function pairDisplay(
   const { database, clock } = context;
   const display = await limitFailedAttempts(
     context,
-    { ...PAIRING_GUESS_LIMIT, key: `pairing-code:${accountId}` },
+    { ...PAIRING_GUESS_LIMIT, key: `pairing-code:${hashToken(accountId)}` },
     () =>
       database.runTransaction((transaction) =>
         claimPairingCode(transaction, {

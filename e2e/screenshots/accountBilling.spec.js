@@ -1,0 +1,127 @@
+import {
+  createAccount,
+  createClass,
+  createStudent,
+} from "../../server/test/support/factories.js";
+import { captureWithText, openAccount } from "../support/accountActions.js";
+import { pressButton, setAirplaneMode } from "../support/actions.js";
+import { test } from "../support/fixtures.js";
+import { captureLoadStates } from "../support/screenshots.js";
+
+const PROMPTS = [
+  {
+    name: "pdf",
+    text: "Professor",
+    details: { limit: "pdf_export", requiredPlan: "associate" },
+  },
+  {
+    name: "students",
+    text: "Professor",
+    details: {
+      limit: "students",
+      requiredPlan: "instructor",
+      maxCount: 60,
+      requestedCount: 120,
+    },
+  },
+  {
+    name: "assistant",
+    text: "Got it",
+    details: { limit: "pdf_export", requiredPlan: "associate", isOwner: false },
+  },
+  {
+    name: "no-plan",
+    text: "Got it",
+    details: {
+      limit: "students",
+      plan: "professor",
+      requiredPlan: null,
+      maxCount: 3000,
+      requestedCount: 3001,
+    },
+  },
+];
+
+async function openAccountScreen(
+  { app, openApp },
+  { studentCount = 0, ...overrides } = {},
+) {
+  const owner = await createAccount(app, {
+    email: "a.okafor@example.edu",
+    ...overrides,
+  });
+  const classRecord = await createClass(app, owner);
+  await Promise.all(
+    Array.from({ length: studentCount }, () => createStudent(app, classRecord)),
+  );
+  const page = await openApp("instructor", owner);
+  await openAccount(page, "instructor");
+  return page;
+}
+
+test("account from the free plan to a paid plan", async ({ app, openApp }) => {
+  const page = await openAccountScreen({ app, openApp }, { studentCount: 48 });
+  await captureWithText(page, "48 of 60", "instructor-account");
+  await pressButton(page, "Upgrade");
+  await pressButton(page, /^Associate Professor/, "radio");
+  await captureWithText(page, "Choose Associate Professor", "instructor-plans");
+  await page.getByText(/^Every plan includes/).scrollIntoViewIfNeeded();
+  await captureWithText(
+    page,
+    "Analytics history",
+    "instructor-plans-comparison",
+  );
+  await pressButton(page, "Choose Associate Professor");
+  await captureWithText(page, "48 of 1,000", "instructor-account-paid");
+  await setAirplaneMode(page, true);
+  await captureWithText(page, /^You're offline/, "instructor-account-offline");
+});
+
+test("account over its limits after the plan expired", async ({
+  app,
+  openApp,
+}) => {
+  const page = await openAccountScreen(
+    { app, openApp },
+    {
+      studentCount: 120,
+      plan: "associate",
+      planExpiresAt: "2025-12-18T12:00:00Z",
+    },
+  );
+  await captureWithText(page, "120 of 60", "instructor-account-over-limit");
+  await captureLoadStates(page, "instructor-account", {
+    urlPattern: "**/api/v1/billing/subscription",
+    openScreen: () => openAccount(page, "instructor"),
+  });
+});
+
+test("plans load states", async ({ app, openApp }) => {
+  const page = await openAccountScreen({ app, openApp });
+  await captureLoadStates(page, "instructor-plans", {
+    urlPattern: "**/api/v1/plans",
+    async openScreen() {
+      await openAccount(page, "instructor");
+      await pressButton(page, "Upgrade");
+    },
+  });
+});
+
+for (const { name, text, details } of PROMPTS) {
+  test(`upgrade prompt: ${name}`, async ({ app, openApp }) => {
+    const page = await openAccountScreen({ app, openApp });
+    await pressButton(page, "Edit name");
+    // The prompt opens for any request, so one scripted 402 reaches every variant.
+    await page.route("**/api/v1/account", (route) =>
+      route.fulfill({
+        status: 402,
+        json: {
+          code: "plan_limit",
+          details: { plan: "free", isOwner: true, ...details },
+        },
+      }),
+    );
+    await pressButton(page, "Save");
+    await captureWithText(page, text, `instructor-upgrade-${name}`);
+  });
+}
