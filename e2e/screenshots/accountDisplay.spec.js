@@ -55,10 +55,11 @@ function submitAnswers({ client, students }, question, answers) {
 async function openRunDisplay({ app, openPage }, options) {
   const fixture = await createLiveRun(app, { hasSession: true, ...options });
   const students = await createLinkedStudents(app, fixture.classRecord, 24);
-  if (fixture.session)
+  if (fixture.session) {
     await Promise.all(
       students.map((student) => insertCheckIn(app, fixture.session, student)),
     );
+  }
   const page = await openPairedDisplay({ app, openPage }, fixture);
   return { page, client: fixture.client, students: students.slice(3) };
 }

@@ -40,8 +40,9 @@ export async function updateStoredAccount(secureStorage, account) {
   if (
     credentials?.account.id !== id ||
     credentials.account.displayName === displayName
-  )
+  ) {
     return;
+  }
 
   const updatedCredentials = {
     ...credentials,

@@ -1,4 +1,8 @@
-import { defineRequiredText, optionalEmailSchema } from "@rostrum/ui";
+import {
+  defineCode,
+  defineRequiredText,
+  optionalEmailSchema,
+} from "@rostrum/ui";
 import { t } from "i18next";
 import { string } from "yup";
 
@@ -20,8 +24,7 @@ export const newPasswordSchema = passwordSchema.min(8, ({ min }) =>
 
 const getResetCodeMessage = () => t("account:validation.codeFormat");
 
-// A code pasted from an email can carry whitespace.
-export const resetCodeSchema = string()
-  .transform((code) => code.replace(/\s/g, ""))
-  .required(getResetCodeMessage)
-  .matches(/^\d{6}$/, { message: getResetCodeMessage });
+export const resetCodeSchema = defineCode(6, getResetCodeMessage).matches(
+  /^\d*$/,
+  { message: getResetCodeMessage },
+);

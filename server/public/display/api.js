@@ -19,8 +19,9 @@ function sendRequest(path, options) {
 }
 
 function readBody(response) {
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${response.url} returned status ${response.status}.`);
+  }
   return response.json();
 }
 

@@ -110,8 +110,9 @@ function getRounds({ distribution, previousDistribution, roundNumber }) {
 }
 
 function describeResults({ distribution, voided }) {
-  if (distribution.isWithheld)
+  if (distribution.isWithheld) {
     return "Too few answers to show without identifying someone";
+  }
   if (distribution.answeredCount === 0) return "Nobody answered";
   return joinDetails(
     distribution.mean === null

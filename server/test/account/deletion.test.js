@@ -4,13 +4,20 @@ import {
   createTaughtClass,
   findTablesContaining,
 } from "../support/accountFactories.js";
+import { createPopulatedClass } from "../support/bulkFactories.js";
 import {
   createAccount,
   createAssistant,
   TEST_PASSWORD,
 } from "../support/factories.js";
+import { sendBurst } from "../support/httpClient.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
-import { postEdit } from "../support/sessionFactories.js";
+import {
+  getCurrentCodes,
+  postCheckIn,
+  postEdit,
+  startSession,
+} from "../support/sessionFactories.js";
 import {
   connectSocket,
   subscribeSocket,
@@ -135,4 +142,26 @@ test("deletion disconnects the sockets of the owner and of every class member", 
   await deleteAccount(app, owner);
 
   assert.deepEqual(await disconnections, Array(3).fill("io server disconnect"));
+});
+
+test("deleting the owner during a burst of check-ins causes no server error", async (t) => {
+  const { app } = await createTestApp(t);
+  const { owner, classRecord, students } = await createPopulatedClass(app, 600);
+  const session = await startSession(app, owner, classRecord);
+  const { qrPayload } = await getCurrentCodes(app, session);
+  // A low concurrency keeps the burst running until the password is verified.
+  const burst = sendBurst(
+    students,
+    (student) => postCheckIn(app, student, { qrPayload }),
+    5,
+  );
+
+  await deleteAccount(app, owner);
+
+  assert.deepEqual(
+    (await burst)
+      .map(({ statusCode }) => statusCode)
+      .filter((statusCode) => statusCode >= 500),
+    [],
+  );
 });

@@ -1,7 +1,7 @@
 import {
   Button,
   Card,
-  defineRequiredText,
+  defineCode,
   FormError,
   Text,
   TextField,
@@ -11,8 +11,7 @@ import { FormikProvider } from "formik";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
-// Leaves room for spaces or hyphens between the six characters.
-const MAX_INPUT_LENGTH = 12;
+const PAIRING_CODE_LENGTH = 6;
 
 /** `onSubmit` receives `{ pairingCode }`. */
 export default function PairingForm({ pageUrl, onSubmit }) {
@@ -20,7 +19,7 @@ export default function PairingForm({ pageUrl, onSubmit }) {
   const form = useForm({
     initialValues: { pairingCode: "" },
     validationSchema: object({
-      pairingCode: defineRequiredText(MAX_INPUT_LENGTH, () =>
+      pairingCode: defineCode(PAIRING_CODE_LENGTH, () =>
         t("pair.codeRequired"),
       ),
     }),
@@ -41,7 +40,6 @@ export default function PairingForm({ pageUrl, onSubmit }) {
         label={t("pair.code")}
         hint={t("pair.codeHint")}
         isCode
-        maxLength={MAX_INPUT_LENGTH}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -24,12 +24,13 @@ export function createAuthenticator({ database, clock }) {
     const token =
       typeof authToken === "string" &&
       (await enqueueLookup(hashToken(authToken)));
-    if (!token)
+    if (!token) {
       throw new ApiError(
         401,
         "invalid_token",
         "The bearer token is missing, revoked or expired.",
       );
+    }
     return token;
   };
 }

@@ -27,8 +27,9 @@ import { findAccountByPassword, issueCredentials } from "./service.js";
 export async function confirmPassword(context, { accountId, password }) {
   const { email } = await getAccount(context, { accountId });
   const account = await findAccountByPassword(context, { email, password });
-  if (!account)
+  if (!account) {
     throw new ApiError(403, "wrong_password", "The password is incorrect.");
+  }
   return account;
 }
 
@@ -73,12 +74,13 @@ export async function changePassword(
 
 export async function requestResetCode(context, { email }) {
   const { config, database, clock, mailer, log } = context;
-  if (!mailer)
+  if (!mailer) {
     throw new ApiError(
       409,
       "mail_not_configured",
       "Password reset requires the SMTP_URL setting.",
     );
+  }
 
   await countAttempt(context, getResetRequestLimit(email));
   await deleteCounter(database, getResetGuessLimit(email).key);
@@ -137,8 +139,9 @@ export async function resetPassword(context, { email, code, newPassword }) {
     async (transaction) => {
       // Checked again under the lock, so that only one of two concurrent requests consumes the code.
       await lockAccount(transaction, account.id);
-      if (!(await findAccountByCode(context, transaction, { email, code })))
+      if (!(await findAccountByCode(context, transaction, { email, code }))) {
         throw createResetCodeError();
+      }
       return {
         revokedTokenHashes: await replacePassword(transaction, {
           account,

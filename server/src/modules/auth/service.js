@@ -67,12 +67,13 @@ export async function signUp(
       displayName: displayName.trim(),
       createdAt: now,
     });
-    if (!account)
+    if (!account) {
       throw new ApiError(
         409,
         "email_taken",
         "An account with this email already exists.",
       );
+    }
     return issueCredentials(transaction, { account, now });
   });
 }
@@ -88,8 +89,9 @@ export async function signIn(context, { email, password }) {
   return database.runTransaction(async (transaction) => {
     // A password change during the verification must not leave a token for the old password.
     const account = await lockAccount(transaction, verifiedAccount.id);
-    if (account?.passwordHash !== verifiedAccount.passwordHash)
+    if (account?.passwordHash !== verifiedAccount.passwordHash) {
       throw createCredentialsError();
+    }
     return issueCredentials(transaction, { account, now: clock.now() });
   });
 }

@@ -21,12 +21,13 @@ export async function getSubscription(context, { accountId }) {
 export async function submitReceipt(context, { accountId, receipt }) {
   const { database, clock, receiptVerifier } = context;
   const subscription = await receiptVerifier?.verifyReceipt(receipt);
-  if (!subscription)
+  if (!subscription) {
     throw new ApiError(
       422,
       "invalid_receipt",
       "The receipt could not be verified.",
     );
+  }
   const { subscriptionId, plan, expiresAt } = subscription;
 
   await database.runTransaction(async (transaction) => {
@@ -35,20 +36,22 @@ export async function submitReceipt(context, { accountId, receipt }) {
       subscriptionId,
       accountId,
     });
-    if (!isClaimed)
+    if (!isClaimed) {
       throw new ApiError(
         409,
         "receipt_in_use",
         "The receipt belongs to another account.",
       );
+    }
 
     // An expired subscription ends only the plan that it set, not one from another source.
-    if (expiresAt < clock.now() && account.subscriptionId !== subscriptionId)
+    if (expiresAt < clock.now() && account.subscriptionId !== subscriptionId) {
       throw new ApiError(
         410,
         "receipt_expired",
         `The subscription expired at ${expiresAt.toISOString()}.`,
       );
+    }
     await updatePlan(transaction, {
       accountId,
       plan,

@@ -54,12 +54,13 @@ async function claimPairingCode(
     lock: "share",
   });
   const target = await repository.lockPairingTarget(transaction, classId);
-  if (!target)
+  if (!target) {
     throw new ApiError(
       409,
       "nothing_to_display",
       `Class ${classId} has no live session or run.`,
     );
+  }
 
   return repository.updatePairing(transaction, {
     ...target,
@@ -88,12 +89,13 @@ export async function pairDisplay(
         }),
       ),
   );
-  if (!display)
+  if (!display) {
     throw new ApiError(
       422,
       "wrong_pairing_code",
       "No unpaired display has this pairingCode.",
     );
+  }
 
   subscribeDisplay(context, display);
   emitDisplayUpdate(context, classId);

@@ -17,12 +17,13 @@ export async function authenticateDisplay({ database, clock }, displayToken) {
       tokenHash: hashToken(displayToken),
       now: clock.now(),
     }));
-  if (!display)
+  if (!display) {
     throw new ApiError(
       401,
       "invalid_token",
       "The display token is missing, revoked or expired.",
     );
+  }
   return display;
 }
 
@@ -52,11 +53,12 @@ async function getRunState(context, { classId }) {
 
 export async function getDisplayState(context, { displayToken }) {
   const display = await authenticateDisplay(context, displayToken);
-  if (!display.classId)
+  if (!display.classId) {
     return {
       serverTime: context.clock.now(),
       pairingCode: display.pairingCode,
     };
+  }
 
   return {
     classRecord: {
