@@ -4,6 +4,11 @@ const globals = require("globals");
 
 const TEST_FILES = ["**/test/**", "dev/jest/**"];
 
+// Expo's preset declares the browser's globals, which hide a missing import of `StyleSheet` or `Text`.
+const browserOnlyGlobals = Object.keys(globals.browser).filter(
+  (name) => !(name in globals.node) && name !== "requestAnimationFrame",
+);
+
 const productionImportPatterns = [
   {
     regex: "(^|/)dev/|^@rostrum/dev-|^react-native-web|^react-dom",
@@ -51,13 +56,7 @@ module.exports = defineConfig([
     ignores: [...TEST_FILES, "packages/ui/constants/theme.js"],
     rules: {
       "react/jsx-no-literals": "error",
-      "no-restricted-globals": [
-        "error",
-        "__DEV__",
-        "window",
-        "document",
-        "localStorage",
-      ],
+      "no-restricted-globals": ["error", "__DEV__", ...browserOnlyGlobals],
       "no-restricted-imports": [
         "error",
         { patterns: productionImportPatterns },
