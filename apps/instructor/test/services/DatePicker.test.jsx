@@ -3,15 +3,19 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import DatePicker from "../../services/DatePicker";
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.requireActual("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const selectDate = Platform.select({
   ios: (date) =>
-    fireEvent(screen.getByLabelText("From"), "change", {
-      nativeEvent: { timestamp: date.getTime() },
-    }),
+    fireEvent(screen.getByLabelText("From"), "valueChange", {}, date),
   android(date) {
-    jest
-      .spyOn(DateTimePickerAndroid, "open")
-      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) =>
+      onValueChange({}, date),
+    );
     return fireEvent.press(screen.getByRole("button"));
   },
 });
