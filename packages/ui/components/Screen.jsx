@@ -25,11 +25,12 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isLight = background === "background";
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const hasBanner = (!isOnline || isDisconnected) && offlineMessage !== null;
 
   return (
-    <PaletteContext value={background === "background" ? "light" : "brand"}>
+    <PaletteContext value={isLight ? "light" : "brand"}>
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms use padding. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -42,7 +43,11 @@ export default function Screen({
           <OfflineBanner message={offlineMessage ?? t("offlineBanner")} />
         )}
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, isLight && styles.footerDivider]}>
+            {footer}
+          </View>
+        )}
         <View style={{ height: bottomInset }} />
       </KeyboardAvoidingView>
     </PaletteContext>
@@ -55,6 +60,10 @@ const styles = StyleSheet.create({
   footer: {
     gap: theme.spacing.sm,
     padding: theme.spacing.lg,
-    paddingTop: theme.spacing.sm,
+    paddingTop: theme.spacing.md,
+  },
+  footerDivider: {
+    borderTopWidth: theme.borderWidth.thin,
+    borderTopColor: theme.colors.divider,
   },
 });
