@@ -48,7 +48,7 @@ export default function Input({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
-            inputProps.multiline && !isCompact && styles.tall,
+            inputProps.multiline && (isCompact ? styles.compact : styles.tall),
             isCode && styles.code,
           ]}
           {...inputProps}
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     paddingTop: theme.spacing.md,
     textAlignVertical: "top",
   },
+  compact: { maxHeight: 140 },
   tall: { minHeight: 96 },
   code: {
     minHeight: 64,
