@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { IconButton, MenuSheet } from "@rostrum/ui";
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import LogOut from "lucide-react-native/icons/log-out";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -64,7 +64,7 @@ export default function ClassHeaderActions({ classRecord }) {
         />
       )}
       <IconButton
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         label={t("common:moreActions")}
         onPress={() => menuRef.current.open()}
       />

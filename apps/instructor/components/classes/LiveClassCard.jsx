@@ -33,11 +33,6 @@ export default function LiveClassCard({ classRecord }) {
   return (
     <Card variant="brand" style={styles.card}>
       <Touchable
-        aria-label={t("card.resumeLabel", {
-          name,
-          checkedInCount,
-          studentCount,
-        })}
         onPress={() =>
           navigation.navigate("LiveSession", { sessionId: liveSession.id })
         }

@@ -124,6 +124,7 @@ export default function ApprovalForm({ classId, request }) {
           classId={classId}
           isUnlinkedOnly
           header={header}
+          title={t("review.otherStudents")}
           renderStudent={renderStudent}
         />
       </Screen>

@@ -24,7 +24,7 @@ export default function StudentRow({ student, ...rowProps }) {
       )}
       leading={<Avatar name={name} />}
       trailing={
-        attendanceRate === null ? undefined : (
+        attendanceRate !== null && (
           <Text
             variant="heading"
             color={attendanceRate < LOW_ATTENDANCE_RATE ? "danger" : "primary"}

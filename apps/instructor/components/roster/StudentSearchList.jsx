@@ -1,4 +1,4 @@
-import { NoResults, QueryList, SearchField } from "@rostrum/ui";
+import { NoResults, QueryList, SearchField, Section } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import { useStudentSearch } from "../../hooks/roster/useStudents";
 
@@ -8,6 +8,7 @@ export default function StudentSearchList({
   status,
   isUnlinkedOnly,
   header,
+  title,
   actions,
   empty,
   renderStudent,
@@ -29,6 +30,7 @@ export default function StudentSearchList({
       header={
         <>
           {!isSearching && header}
+          {hasStudents && title && <Section title={title} />}
           {hasStudents && (
             <SearchField
               label={t("search")}

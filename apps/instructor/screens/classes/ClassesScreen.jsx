@@ -1,4 +1,11 @@
-import { Button, EmptyState, QueryList, Screen, TextButton } from "@rostrum/ui";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryList,
+  Screen,
+  TextButton,
+} from "@rostrum/ui";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
@@ -6,6 +13,9 @@ import ClassCard from "../../components/classes/ClassCard";
 import LiveClassCard from "../../components/classes/LiveClassCard";
 import TabHeader from "../../components/TabHeader";
 import { useClasses } from "../../hooks/classes/useClasses";
+
+// Beyond this count, the button below the list is off screen.
+const MAX_VISIBLE_CLASS_COUNT = 4;
 
 function renderClass({ item }) {
   return item.liveSession ? (
@@ -30,8 +40,16 @@ export default function ClassesScreen({ navigation }) {
     />
   );
 
+  const headerButton = query.data?.items.length > MAX_VISIBLE_CLASS_COUNT && (
+    <IconButton {...newClassAction} />
+  );
+
   return (
-    <Screen header={<TabHeader title={t("app:tabs.classes")} />}>
+    <Screen
+      header={
+        <TabHeader title={t("app:tabs.classes")} actions={headerButton} />
+      }
+    >
       <QueryList
         query={query}
         items={query.data?.items}

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { EmptyState, TextButton } from "@rostrum/ui";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import LiveSessionCard from "./LiveSessionCard";
 export default function PendingClass({ enrollment }) {
   const { t } = useTranslation("classes");
   const navigation = useNavigation();
+  const { joinCode } = useRoute().params;
   const { confirmCancellation, isPending } = useWithdrawRequest(enrollment);
 
   return (
@@ -22,7 +23,7 @@ export default function PendingClass({ enrollment }) {
         action={{
           variant: "secondary",
           label: t("pending.retry"),
-          onPress: () => navigation.replace("JoinClass"),
+          onPress: () => navigation.replace("JoinClass", { joinCode }),
         }}
       >
         <TextButton

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import {
   undoEnrollmentLink,
   withdrawEnrollmentRequest,
@@ -46,6 +46,7 @@ export function useWithdrawRequest({ classId }) {
 
 export function useUndoLink({ classId, initials }) {
   const { t } = useTranslation("classes");
+  const { joinCode } = useRoute().params;
   const navigation = useNavigation();
   return useCancellation(classId, {
     confirmation: {
@@ -56,7 +57,7 @@ export function useUndoLink({ classId, initials }) {
     mutationFn: () => undoEnrollmentLink(classId),
     onSuccess() {
       showToast(t("undoLink.done"), { tone: "info" });
-      navigation.replace("JoinClass");
+      navigation.replace("JoinClass", { joinCode });
     },
   });
 }

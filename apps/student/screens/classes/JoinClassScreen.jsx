@@ -24,15 +24,17 @@ const validationSchema = object({
   externalId: defineText(254),
 });
 
-export default function JoinClassScreen({ navigation }) {
+/** `joinCode` travels through the class screen's params, so that correcting an ID needs no retyping. */
+export default function JoinClassScreen({ navigation, route }) {
   const { t } = useTranslation("classes");
   const { haptics } = useServices();
   const account = useSignedInAccount();
   const externalIdInputRef = useRef(null);
   const { mutateAsync: joinClass } = useJoinClass();
+  const joinCode = route.params?.joinCode ?? "";
 
   const form = useForm({
-    initialValues: { joinCode: "", externalId: "" },
+    initialValues: { joinCode, externalId: "" },
     validationSchema,
     fieldsByErrorCode: {
       join_code_not_found: "joinCode",
@@ -42,7 +44,7 @@ export default function JoinClassScreen({ navigation }) {
       const { classId, className, status } = await joinClass(body);
       haptics.notifySuccess();
       showToast(t(`joined.${status}`, { className }));
-      navigation.replace("Class", { classId });
+      navigation.replace("Class", { classId, joinCode: body.joinCode });
     },
   });
 
@@ -57,7 +59,7 @@ export default function JoinClassScreen({ navigation }) {
         label={t("join.code")}
         hint={t("join.codeHint")}
         isCode
-        autoFocus
+        autoFocus={joinCode === ""}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -71,6 +73,7 @@ export default function JoinClassScreen({ navigation }) {
         label={t("join.externalId")}
         hint={t("join.externalIdHint", { email: account.email })}
         icon={IdCard}
+        autoFocus={joinCode !== ""}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -26,7 +26,7 @@ export default function ImportPreview({
   const [removeMissing, setRemoveMissing] = useState(false);
   const [expandedGroup, setExpandedGroup] = useState(null);
   const query = useRosterPreview(classId, rosterFile);
-  const { name, skippedRows } = rosterFile;
+  const { name, skippedRows, isHeaderDetected } = rosterFile;
   const hasPreview = query.isEnabled && hasQueryContent(query);
 
   if (expandedGroup) {
@@ -48,6 +48,13 @@ export default function ImportPreview({
     onMappingChange(columnMapping);
   }
 
+  const mappingSection = (
+    <ColumnMappingSection
+      rosterFile={rosterFile}
+      onChange={handleMappingChange}
+    />
+  );
+
   return (
     <Screen
       header={header}
@@ -64,6 +71,8 @@ export default function ImportPreview({
       <ScrollContent>
         <FormError message={errorMessage} />
         {!query.isEnabled && <Notice message={t("columns.required")} />}
+        {/* Columns that the user must choose stay in place when the preview appears. */}
+        {!isHeaderDetected && mappingSection}
         {query.isEnabled && !hasPreview && (
           <QueryPlaceholder query={query} skeleton="card" />
         )}
@@ -75,10 +84,7 @@ export default function ImportPreview({
             onShowAll={setExpandedGroup}
           />
         )}
-        <ColumnMappingSection
-          rosterFile={rosterFile}
-          onChange={handleMappingChange}
-        />
+        {isHeaderDetected && mappingSection}
         {hasPreview && skippedRows.length > 0 && (
           <PreviewGroup
             group="skippedRows"
