@@ -13,16 +13,11 @@ export function getLatestRounds(rounds) {
   );
 }
 
-/** Returns the first unopened question after the current one, or else the first that was skipped. */
 export function findNextQuestion(run) {
-  const unopenedQuestions = run.questions.filter(
-    (question) => question.openedAt === null,
-  );
   const currentIndex = run.currentQuestionIndex ?? -1;
-  return (
-    unopenedQuestions.find(
-      (question) => question.questionIndex > currentIndex,
-    ) ?? unopenedQuestions[0]
+  return run.questions.find(
+    (question) =>
+      question.openedAt === null && question.questionIndex > currentIndex,
   );
 }
 

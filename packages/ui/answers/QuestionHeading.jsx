@@ -38,6 +38,6 @@ export default function QuestionHeading({ question, questionCount, trailing }) {
 
 const styles = StyleSheet.create({
   // As tall as a `CountdownRing`, so that the prompt stays in place when the ring goes.
-  withTrailing: { minHeight: 60, marginBottom: -theme.spacing.sm },
+  withTrailing: { minHeight: 60, marginBottom: -theme.spacing.xs },
   position: { flex: 1 },
 });

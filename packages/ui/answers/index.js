@@ -1,5 +1,5 @@
 export { default as ChoiceList } from "./ChoiceList";
 export { default as Distribution } from "./Distribution";
-export { formatKey } from "./formatAnswer";
+export { formatAnswer, formatKey } from "./formatAnswer";
 export { default as QuestionHeading } from "./QuestionHeading";
 export { default as ResponseCard } from "./ResponseCard";

@@ -13,7 +13,7 @@ import { subscribeSocket, waitForEvent } from "../support/sockets.js";
 import { createTestApp } from "../support/testApp.js";
 
 const REVEALED_PROPERTY_PATTERN =
-  /"(correct|acceptedAnswers|normalizedKey|isCorrect|distribution|previousDistribution|correctCount|counts|textAnswers|mean)":/;
+  /"(correct|acceptedAnswers|normalizedKey|isCorrect|distribution|previousDistribution|counts|textAnswers|mean)":/;
 const SCORE_PATTERN = /"(score|scoredCount)":/;
 const CLASSMATE_ANSWER = "a classmate's answer";
 

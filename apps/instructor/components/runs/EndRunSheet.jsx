@@ -30,7 +30,7 @@ export default function EndRunSheet({ ref, run }) {
     <MenuSheet
       ref={ref}
       title={t(`end.title.${run.kind}`)}
-      message={sentences.filter(Boolean).join(" ")}
+      message={sentences.filter(Boolean).join("\n")}
       items={[
         canReveal && {
           icon: Eye,

@@ -15,6 +15,7 @@ import {
 import Clock from "lucide-react-native/icons/clock";
 import Play from "lucide-react-native/icons/play";
 import Radio from "lucide-react-native/icons/radio";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useClass } from "../../hooks/classes/useClasses";
@@ -34,6 +35,7 @@ export default function LaunchForm({ header, activity, initialPacing }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
   const id = useGeneratedId();
+  const [defaultClosingTime] = useState(getEndOfTomorrow);
   const launchRun = useLaunchRun();
   const { classId } = activity;
   const liveRun = useLiveRun(classId);
@@ -42,7 +44,7 @@ export default function LaunchForm({ header, activity, initialPacing }) {
   const form = useForm({
     initialValues: {
       pacing: initialPacing,
-      closesAt: getEndOfTomorrow(),
+      closesAt: defaultClosingTime,
       anonymous: false,
     },
     fieldsByErrorCode: { closing_time_passed: "closesAt" },

@@ -1,10 +1,4 @@
-import {
-  hasQueryContent,
-  QueryPlaceholder,
-  Screen,
-  ScrollContent,
-  StackHeader,
-} from "@rostrum/ui";
+import { hasQueryContent, PlaceholderScreen, StackHeader } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import LaunchForm from "../../components/runs/LaunchForm";
 import { useActivity } from "../../hooks/library/useActivities";
@@ -26,11 +20,5 @@ export default function RunLaunchScreen({ route }) {
       />
     );
   }
-  return (
-    <Screen header={header}>
-      <ScrollContent>
-        <QueryPlaceholder query={query} skeleton="detail" />
-      </ScrollContent>
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} header={header} />;
 }

@@ -1,11 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import {
-  hasQueryContent,
-  QueryPlaceholder,
-  Screen,
-  ScrollContent,
-  StackHeader,
-} from "@rostrum/ui";
+import { hasQueryContent, PlaceholderScreen, StackHeader } from "@rostrum/ui";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import LiveMonitor from "../../components/runs/LiveMonitor";
@@ -25,14 +19,11 @@ export default function RunMonitorScreen({ navigation, route }) {
 
   if (!hasQueryContent(query)) {
     return (
-      <Screen
+      <PlaceholderScreen
+        query={query}
         header={<StackHeader title={t("monitor.title")} />}
         offlineMessage={t("common:liveNeedsConnection")}
-      >
-        <ScrollContent>
-          <QueryPlaceholder query={query} skeleton="detail" />
-        </ScrollContent>
-      </Screen>
+      />
     );
   }
   return query.data.pacing === "live" ? (

@@ -21,10 +21,20 @@ import {
 
 const getAnswerKey = (textAnswer) => `text:${textAnswer.normalizedAnswer}`;
 
-/** Returns the distinct text answers of all `rounds`, since an answer of any round can be the scored one. */
-function mergeTextAnswers(rounds) {
+/** Returns the distinct text answers of all `rounds`, followed by the accepted answers that nobody gave. */
+function mergeTextAnswers(rounds, normalizedKey) {
+  const acceptedAnswers = (normalizedKey ?? []).map(
+    (normalizedAnswer, index) => ({
+      text: rounds[0].acceptedAnswers[index],
+      normalizedAnswer,
+      count: 0,
+      isCorrect: true,
+    }),
+  );
   const textAnswers = rounds.flatMap((round) => round.distribution.textAnswers);
-  return Object.values(groupBy(textAnswers, getAnswerKey)).map((group) => ({
+  return Object.values(
+    groupBy([...textAnswers, ...acceptedAnswers], getAnswerKey),
+  ).map((group) => ({
     ...group[0],
     count: sumBy(group, "count"),
   }));
@@ -37,10 +47,11 @@ export default function RunQuestionScreen({ route }) {
   const {
     run,
     isReadOnly,
+    normalizedKey,
     items: rounds = [],
   } = hasQueryContent(query) ? query.data : {};
   const [question] = getLatestRounds(rounds);
-  const textAnswers = mergeTextAnswers(rounds);
+  const textAnswers = mergeTextAnswers(rounds, normalizedKey);
   const canGrade =
     run?.kind === "quiz" &&
     !isReadOnly &&

@@ -1,12 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { getServerTimeMs } from "@rostrum/api";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useActivityLinks } from "../../hooks/runs/useActivityLinks";
 import { useRunSync } from "../../hooks/runs/useRunSync";
-import { getQuestionPhase } from "../../utils/runState";
 
-/** Shows each open, unanswered question once without a tap, and once more after a check-in. */
+/** Shows each open question once without a tap, and once more after a check-in. */
 export default function RunNavigation() {
   const navigation = useNavigation();
   const [shownQuestionIds] = useState(() => new Set());
@@ -14,7 +12,7 @@ export default function RunNavigation() {
 
   useActivityLinks();
   useRunSync((state) => {
-    if (getQuestionPhase(state, getServerTimeMs()) !== "answering") return;
+    if (state.question === null || state.question.closedAt !== null) return;
     const route = navigation.getCurrentRoute();
     if (
       route?.name === "CheckInResult" &&

@@ -64,9 +64,13 @@ export default function RunQuestion({ state, refetchState }) {
   const nextControls = run.pacing === "self_paced" && (
     <StartQuestionButton state={state} />
   );
+  const remainingMs = Math.max(0, Date.parse(deadline) - nowMs);
+  const isTimerVisible =
+    isAnswering ||
+    (run.pacing === "live" && question.closedAt === null && remainingMs > 0);
   const countdown = (
     <CountdownRing
-      remainingMs={Math.max(0, Date.parse(deadline) - nowMs)}
+      remainingMs={remainingMs}
       durationMs={getQuestionDurationMs(state)}
     />
   );
@@ -76,7 +80,7 @@ export default function RunQuestion({ state, refetchState }) {
       <QuestionHeading
         question={question}
         questionCount={run.questionCount}
-        trailing={<View>{isAnswering && countdown}</View>}
+        trailing={<View>{isTimerVisible && countdown}</View>}
       />
       {isAnswering ? (
         <>

@@ -17,8 +17,6 @@ const getQuestionId = (item) => item.question.id;
 
 function ReviewCard({ question, response }) {
   const { t } = useTranslation("answers");
-  const showsDistribution =
-    question.revealedAt !== null && question.normalizedKey === null;
 
   return (
     <ResponseCard
@@ -26,7 +24,7 @@ function ReviewCard({ question, response }) {
       response={response}
       answerLabel={t("ownAnswer")}
     >
-      {showsDistribution && <Distribution question={question} />}
+      {question.revealedAt !== null && <Distribution question={question} />}
     </ResponseCard>
   );
 }

@@ -70,6 +70,7 @@ export const listQuestionRounds = {
     200: defineObject({
       run: defineObject(runProperties),
       isReadOnly: booleanSchema,
+      normalizedKey: defineNullable(defineArray(stringSchema)),
       items: defineArray(questionResultSchema),
     }),
   },

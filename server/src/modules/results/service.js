@@ -1,4 +1,5 @@
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
+import { getNormalizedKey } from "../responses/grading.js";
 import { authorizeRun, changeRun } from "../runs/access.js";
 import { findScoreSummaries } from "../runs/countRepository.js";
 import { recordRunEvent } from "../runs/events.js";
@@ -62,6 +63,7 @@ export async function listQuestionRounds(
   return {
     run,
     isReadOnly: classRecord.archived,
+    normalizedKey: getNormalizedKey(rounds[0]),
     items: await addQuestionResults(database, rounds, {
       maxTextAnswers: Infinity,
     }),
