@@ -1,15 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  EmptyState,
-  formatDate,
-  Notice,
-  QueryView,
-  Row,
-  theme,
-} from "@rostrum/ui";
+import { EmptyState, formatDate, Notice, QueryView, theme } from "@rostrum/ui";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useClassAnalytics } from "../../hooks/analytics/useAnalytics";
 import { useAnalyticsSelection } from "../../hooks/analytics/useAnalyticsSelection";
 import { toIsoDate } from "../../utils/analytics/dates";
@@ -67,7 +60,7 @@ export default function AnalyticsDashboard({ classes }) {
   }
 
   const header = (
-    <Row isWrapping style={styles.pickers}>
+    <View style={styles.pickers}>
       <ClassPicker
         classes={classes}
         selectedClass={classRecord}
@@ -77,7 +70,7 @@ export default function AnalyticsDashboard({ classes }) {
         period={period}
         onSelect={(nextPeriod) => changeSelection({ period: nextPeriod })}
       />
-    </Row>
+    </View>
   );
 
   return (
@@ -111,5 +104,10 @@ export default function AnalyticsDashboard({ classes }) {
 }
 
 const styles = StyleSheet.create({
-  pickers: { rowGap: 0, marginVertical: -theme.spacing.xs },
+  pickers: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: theme.spacing.sm,
+    marginVertical: -theme.spacing.xs,
+  },
 });

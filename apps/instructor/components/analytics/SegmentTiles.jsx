@@ -12,21 +12,18 @@ export default function SegmentTiles({ segmentCounts, onSelect }) {
 
   function renderTile(segment) {
     const { colorName, fill } = theme.tones[TONES_BY_SEGMENT[segment]];
-    const name = t(`segments.${segment}`);
-    const count = segmentCounts[segment];
     return (
       <Touchable
         key={segment}
-        aria-label={`${name}: ${t("common:studentCount", { count })}`}
         onPress={() => onSelect(segment)}
         style={[styles.tile, { backgroundColor: fill }]}
       >
         <View style={styles.texts}>
           <Text variant="title" color={colorName}>
-            {formatNumber(count)}
+            {formatNumber(segmentCounts[segment])}
           </Text>
           <Text variant="label" color={colorName}>
-            {name}
+            {t(`segments.${segment}`)}
           </Text>
         </View>
         <Icon icon={ChevronRight} color={colorName} size={20} />

@@ -12,7 +12,7 @@ import {
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 /** Describes the chart's selected session and opens it. Its arrows reach points that are too close to tap. */
 export default function SessionStepper({
@@ -44,14 +44,14 @@ export default function SessionStepper({
             formatPercent(attendanceRate),
           )}
         </Text>
-        <Row justify="center" isWrapping style={styles.details}>
+        <View style={styles.details}>
           <Text variant="caption">
             {t("chart.attended", { attendedCount, recordCount })}
           </Text>
           <Text variant="label" color="primary">
             {t("chart.openResults")}
           </Text>
-        </Row>
+        </View>
       </Touchable>
       <IconButton
         icon={ChevronRight}
@@ -73,5 +73,10 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: theme.spacing.xs,
   },
-  details: { rowGap: 0 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: theme.spacing.sm,
+    justifyContent: "center",
+  },
 });

@@ -19,7 +19,7 @@ export default function StudentFiguresRow({
         <Text variant="strong" numberOfLines={3}>
           {name}
         </Text>
-        <Row isWrapping style={styles.wrappingRow}>
+        <Row isWrapping>
           <Text variant="caption" numberOfLines={1}>
             {externalId}
           </Text>
@@ -30,7 +30,7 @@ export default function StudentFiguresRow({
             />
           )}
         </Row>
-        <Row isWrapping style={[styles.wrappingRow, styles.metrics]}>
+        <Row isWrapping style={styles.metrics}>
           {METRICS.map((metric) => (
             <View key={metric.name} style={styles.metric}>
               <Text variant="heading">
@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: theme.spacing.md,
   },
   texts: { flex: 1 },
-  wrappingRow: { rowGap: 0 },
   metrics: { marginTop: theme.spacing.xs },
   metric: { flexGrow: 1 },
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import {
+  Badge,
   formatDate,
   formatScore,
   joinDetails,
   ListRow,
   StatusBadge,
-  Text,
 } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 
@@ -23,6 +23,12 @@ export default function StudentRunRow({ run, timeZone }) {
     isExcused,
   } = run;
 
+  function renderOutcome() {
+    if (isExcused) return <StatusBadge status="excused" />;
+    if (score === null) return null;
+    return <Badge label={t("student.score", { score: formatScore(score) })} />;
+  }
+
   return (
     <ListRow
       title={title}
@@ -31,13 +37,7 @@ export default function StudentRunRow({ run, timeZone }) {
         formatDate(startedAt, "date", timeZone),
         !isExcused && t("student.answered", { responseCount, questionCount }),
       )}
-      trailing={
-        isExcused ? (
-          <StatusBadge status="excused" />
-        ) : (
-          <Text variant="heading">{formatScore(score)}</Text>
-        )
-      }
+      trailing={renderOutcome()}
       onPress={() => navigation.navigate("RunResults", { runId })}
     />
   );

@@ -40,11 +40,7 @@ export default function ReportCard({
 
   return (
     <View>
-      <Card
-        aria-label={t("open", { name })}
-        aria-busy={Boolean(progressLabel)}
-        onPress={onOpen}
-      >
+      <Card aria-busy={Boolean(progressLabel)} onPress={onOpen}>
         <Row style={styles.badgeRow}>
           <Badge icon={icon} label={kind} />
         </Row>

@@ -7,15 +7,13 @@ import {
   Text,
   useSearch,
 } from "@rostrum/ui";
+import uniq from "lodash/uniq";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import PeriodHeader from "../../components/analytics/PeriodHeader";
 import StudentFiguresRow from "../../components/analytics/StudentFiguresRow";
 import { useClassAnalytics } from "../../hooks/analytics/useAnalytics";
 import { SEGMENTS } from "../../utils/analytics/segments";
-
-// The segments that need attention come first, where they show without scrolling.
-const FILTERS = ["all", ...[...SEGMENTS].reverse()];
 
 const getStudentText = ({ name, externalId }) => `${name} ${externalId}`;
 const getStudentId = ({ studentId }) => studentId;
@@ -35,6 +33,9 @@ export default function SegmentStudentsScreen({ navigation, route }) {
     [results, filter],
   );
 
+  // The segment that opened the screen comes first, where it shows without scrolling.
+  const filters = uniq(["all", route.params.segment, ...SEGMENTS]);
+
   const header = (
     <>
       <SearchField
@@ -44,7 +45,7 @@ export default function SegmentStudentsScreen({ navigation, route }) {
       />
       <ChipGroup
         label={t("segmentsTitle")}
-        options={FILTERS.map((value) => ({
+        options={filters.map((value) => ({
           value,
           label: value === "all" ? t("common:all") : t(`segments.${value}`),
         }))}
