@@ -75,10 +75,13 @@ test("GET /question-tags lists the most used tag first", async (t) => {
   ]);
 });
 
-/** Each of `rounds` is `{ results, ...columns }`, with one `isCorrect` value per response. */
+/** Each of `rounds` is `{ results, ...columns }`, with one `isCorrect` value per student. */
 async function insertRunWithRounds(app, activity, rounds) {
   const now = app.context.clock.now();
   const run = await insertActivityRun(app, activity, { endedAt: now });
+  const students = await Promise.all(
+    rounds[0].results.map(() => createStudent(app, { id: activity.classId })),
+  );
   for (const [index, { results, ...columns }] of rounds.entries()) {
     const runQuestion = await insertRow(app, "run_questions", {
       ...QUESTION_BODY,
@@ -89,11 +92,10 @@ async function insertRunWithRounds(app, activity, rounds) {
       openedAt: now,
       ...columns,
     });
-    for (const isCorrect of results) {
-      const student = await createStudent(app, { id: activity.classId });
+    for (const [studentIndex, isCorrect] of results.entries()) {
       await insertRow(app, "responses", {
         runQuestionId: runQuestion.id,
-        studentId: student.id,
+        studentId: students[studentIndex].id,
         answer: {},
         normalizedAnswer: "",
         isCorrect,
@@ -110,7 +112,7 @@ for (const [description, runs, expected] of [
     { useCount: 2, correctRate: 75 },
   ],
   [
-    "counts only the last round of a run",
+    "counts a student's latest round",
     [[{ results: [false] }, { results: [true] }]],
     { useCount: 1, correctRate: 100 },
   ],

@@ -6,9 +6,13 @@ import ActivityRuns from "../runs/ActivityRuns";
 import ActivityHeading from "./ActivityHeading";
 import ActivitySharing from "./ActivitySharing";
 
+// A poll ignores the keys of its questions.
+const NO_KEY = { correct: null, acceptedAnswers: null };
+
 /** `isListed` is true when the students of the activity's class can see it. */
 export default function ActivityOverview({ activity, isListed }) {
   const { t } = useTranslation("activities");
+  const isPoll = activity.kind === "poll";
 
   return (
     <>
@@ -35,7 +39,9 @@ export default function ActivityOverview({ activity, isListed }) {
             question={question}
             caption={t("questions:number", { number: index + 1 })}
           >
-            <AnswerPreview question={question} />
+            <AnswerPreview
+              question={isPoll ? { ...question, ...NO_KEY } : question}
+            />
           </QuestionCard>
         ))}
       </Section>

@@ -1,11 +1,11 @@
-import { Chip, Field, Row } from "@rostrum/ui";
-import { StyleSheet } from "react-native";
+import { Chip, Field } from "@rostrum/ui";
+import ChipRow from "./ChipRow";
 
 /** A labeled single-select group of chips that wraps. `options` are `{ value, label }`. */
 export default function ChipSelect({ label, options, value, onChange }) {
   return (
     <Field label={label}>
-      <Row role="radiogroup" aria-label={label} isWrapping style={styles.chips}>
+      <ChipRow role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -15,11 +15,7 @@ export default function ChipSelect({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

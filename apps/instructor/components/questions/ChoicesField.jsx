@@ -94,6 +94,8 @@ export default function ChoicesField({ isMultiple }) {
             label={t("editor.choice", { letter })}
             placeholder={t("editor.choice", { letter })}
             value={choice.text}
+            multiline
+            isCompact
             onChangeText={(text) => changeText(choice, text)}
             enterKeyHint={isLast ? "done" : "next"}
             submitBehavior={isLast ? "blurAndSubmit" : "submit"}

@@ -1,10 +1,10 @@
-import { Chip, Row, TextField, theme } from "@rostrum/ui";
+import { Chip, Field, TextField } from "@rostrum/ui";
 import { useField } from "formik";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useQuestionTags } from "../../hooks/library/useQuestions";
 import { splitTags } from "../../utils/questions/questionForm";
+import ChipRow from "../library/ChipRow";
 
 const MAX_SUGGESTIONS = 6;
 
@@ -19,7 +19,7 @@ export default function TagsField() {
     .slice(0, MAX_SUGGESTIONS);
 
   return (
-    <View>
+    <Field>
       <TextField
         name="tagsText"
         label={t("editor.tags")}
@@ -27,7 +27,7 @@ export default function TagsField() {
         autoCapitalize="none"
         enterKeyHint="done"
       />
-      <Row isWrapping style={styles.suggestions}>
+      <ChipRow>
         {suggestions.map(({ tag }) => (
           <Chip
             key={tag}
@@ -37,11 +37,7 @@ export default function TagsField() {
             onPress={() => setValue([...tags, tag].join(", "))}
           />
         ))}
-      </Row>
-    </View>
+      </ChipRow>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { rowGap: 0, marginTop: theme.spacing.xs },
-});

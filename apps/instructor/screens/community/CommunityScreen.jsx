@@ -6,6 +6,7 @@ import {
   NoResults,
   Screen,
   SearchField,
+  Text,
 } from "@rostrum/ui";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -29,6 +30,7 @@ export default function CommunityScreen({ navigation }) {
   const { t } = useTranslation("community");
   const sortSheetRef = useRef(null);
   const [scope, setScope] = useState("all");
+  // Undefined is the server's default order, newest first.
   const [sort, setSort] = useState(undefined);
   const { searchText, setSearchText, search } = useServerSearch();
   const query = usePosts({ ...getScopeFilters(scope), search, sort });
@@ -97,6 +99,7 @@ export default function CommunityScreen({ navigation }) {
               value={scope}
               onChange={setScope}
             />
+            {sort && <Text variant="caption">{t("sort.mostLikedFirst")}</Text>}
           </>
         }
         empty={renderEmptyState()}

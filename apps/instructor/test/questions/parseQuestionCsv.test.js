@@ -53,6 +53,7 @@ test.each([
   ["Q,,x,y,z,D", "key_out_of_range"],
   ["Q,true/false,,,,maybe", "key_out_of_range"],
   ["Q,essay,,,,", "unknown_type"],
+  ["Total: 6,,,,,", "type_missing"],
   ["Q,multiple choice,,,,B", "too_few_choices"],
   ["Q,,x,1,000,z,B", "extra_cells"],
 ])("row %j is unsupported as %s", (line, reason) => {
@@ -74,6 +75,12 @@ test("lineNumber counts title rows, blank lines and line breaks in cells", () =>
   expect(rows.map((row) => row.lineNumber)).toEqual([4, 7]);
 });
 
+test("choices are ordered by their column labels", () => {
+  expect(parseCsv("Correct,B,A,Question", "A,y,x,Q").rows).toMatchObject([
+    { choices: ["x", "y"], correct: [0] },
+  ]);
+});
+
 test("unknown column titles are reported", () => {
   expect(parseCsv("Question,Points,Correct", "Q,2,x").ignoredColumns).toEqual([
     "Points",
@@ -85,6 +92,7 @@ test.each([
   ["Question,Answer,Correct\nQ,x,y", "question_column_repeated"],
   ['Question,Correct\n"Q,x\nR,y', "unmatched_quote"],
   ["Question,Correct", "no_questions_found"],
+  ["", "no_questions_found"],
 ])("file %j throws %s", (text, code) => {
   expect(() => parseCsv(text)).toThrow(expect.objectContaining({ code }));
 });

@@ -1,7 +1,7 @@
 import { getSingleChoiceType } from "./importRows.js";
 
 const CHOICE_PATTERN = /^([a-z])(?:\)\s*|\.\s+)(.*)$/i;
-export const AIKEN_ANSWER_PATTERN = /^[^\S\n]*answer[^\S\n]*:(.*)$/im;
+const ANSWER_PATTERN = /^answer\s*:(.*)$/i;
 const LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 
 /** Groups lines into `{ lineNumber, promptLines, choices, answer }`. Blank lines between questions are optional. */
@@ -11,7 +11,7 @@ function groupLines(lines) {
     if (line === "") return;
     const group = groups.at(-1);
     const isOpen = group !== undefined && group.answer === undefined;
-    const answerMatch = line.match(AIKEN_ANSWER_PATTERN);
+    const answerMatch = line.match(ANSWER_PATTERN);
     const choiceMatch = line.match(CHOICE_PATTERN);
 
     if (isOpen && answerMatch) {

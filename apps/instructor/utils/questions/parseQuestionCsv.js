@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy.js";
 import { FileError } from "../FileError.js";
 import { readCsvRecords } from "../readCsvRecords.js";
 import { readCsvAnswers, splitCell } from "./csvAnswers.js";
@@ -15,6 +16,11 @@ function readRow({ lineNumber, cells }, columns) {
   if (cells.slice(columns.length).some(Boolean))
     return { lineNumber, prompt, reason: "extra_cells" };
 
+  // A note or total below the table fills only one cell.
+  const hasOnlyPrompt =
+    columns.length > 1 && cells.filter(Boolean).join() === prompt;
+  if (hasOnlyPrompt) return { lineNumber, prompt, reason: "type_missing" };
+
   const choices = columns
     .filter(({ choiceLabel, index }) => choiceLabel && cells[index])
     .map(({ choiceLabel, index }) => ({
@@ -26,7 +32,7 @@ function readRow({ lineNumber, cells }, columns) {
     prompt,
     ...readCsvAnswers({
       typeName: getCell("type"),
-      choices,
+      choices: sortBy(choices, "label.length", "label"),
       key: getCell("key"),
     }),
     tags: splitCell(getCell("tags"), /[,;|]/),

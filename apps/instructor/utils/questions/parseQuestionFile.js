@@ -4,15 +4,17 @@ import {
   createTooManyQuestionsError,
   MAX_QUESTION_COUNT,
 } from "./importRows.js";
-import { AIKEN_ANSWER_PATTERN, parseAiken } from "./parseAiken.js";
+import { parseAiken } from "./parseAiken.js";
 import { parseGift } from "./parseGift.js";
 import { parseQuestionCsv } from "./parseQuestionCsv.js";
 
+const AIKEN_ANSWER_PATTERN = /^[ \t]*answer\s*:\s*[a-z]\b/im;
 // An answer block: a line that ends in "}", or "{" followed by an answer marker.
 const GIFT_ANSWER_PATTERN = /\}[^\S\n]*$|\{[=~#]/m;
 
 /** Aiken and GIFT files both end in .txt, so their content decides. */
 function parseText(text, fileName) {
+  if (text.trim() === "") return { rows: [] };
   if (/\.[ct]sv$/i.test(fileName)) return parseQuestionCsv(text);
   const hasGiftName = /\.gift$/i.test(fileName);
   if (!hasGiftName && AIKEN_ANSWER_PATTERN.test(text))

@@ -133,10 +133,7 @@ export const duplicateActivity = {
   summary: "Create a draft with the same questions and settings",
   tags,
   params,
-  body: defineObject(
-    { classId: classIdSchema },
-    { id: uuidSchema, title: nameSchema },
-  ),
+  body: defineObject({ classId: classIdSchema }, { id: uuidSchema }),
   response: { 201: activitySchema },
 };
 

@@ -196,7 +196,7 @@ export async function updateActivity(
 
 export async function duplicateActivity(
   context,
-  { accountId, activityId, id, classId, title },
+  { accountId, activityId, id, classId },
 ) {
   const original = await repository.findActivity(context.database, {
     activityId,
@@ -208,7 +208,7 @@ export async function duplicateActivity(
     accountId,
     id,
     classId,
-    title: title ?? original.title,
+
     visibility: "class",
   });
 }

@@ -7,15 +7,15 @@ function selectWithUsage(questionQuery) {
       SELECT count(*) AS use_count,
              get_percent(sum(totals.correct_count), sum(totals.scored_count)) AS correct_rate
       FROM (
-        SELECT DISTINCT ON (run_id) id, voided
+        SELECT run_id, question_index, bool_or(voided) AS voided
         FROM run_questions
         WHERE question_id = question.id AND opened_at IS NOT NULL
-        ORDER BY run_id, round_number DESC
-      ) last_round
+        GROUP BY run_id, question_index
+      ) asked
       CROSS JOIN LATERAL (
         SELECT count(*) FILTER (WHERE is_correct) AS correct_count, count(is_correct) AS scored_count
-        FROM responses
-        WHERE run_question_id = last_round.id AND NOT last_round.voided
+        FROM latest_responses
+        WHERE run_id = asked.run_id AND question_index = asked.question_index AND NOT asked.voided
       ) totals
     ) usage
     ORDER BY question.sequence_number DESC`;

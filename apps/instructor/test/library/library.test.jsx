@@ -1,0 +1,163 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderApp, stubServer } from "../../../../dev/jest/screenTest";
+import App from "../../App";
+import {
+  activitySummary,
+  bankQuestion,
+  pressControl,
+  questionContent,
+} from "./libraryFixtures";
+
+const questionDetail = { ...bankQuestion, activities: [], sourcePost: null };
+
+async function openLibrary(services) {
+  stubServer.setResponse("listQuestions", {
+    items: [bankQuestion],
+    totalCount: 1,
+  });
+  stubServer.setResponse("getQuestion", questionDetail);
+  await renderApp(App, { services });
+  await pressControl("Library", "tab");
+}
+
+async function openActivity(overrides, services) {
+  const activity = {
+    ...activitySummary,
+    role: "owner",
+    isPostOutdated: false,
+    questions: [questionContent],
+    ...overrides,
+  };
+  stubServer.setResponse("listActivities", { items: [activitySummary] });
+  stubServer.setResponse("getActivity", activity);
+  await openLibrary(services);
+  await pressControl("Activities", "radio");
+  await fireEvent.press(await screen.findByText(activity.title));
+  await screen.findByText(/seconds per question/);
+  return activity;
+}
+
+test("a bank card shows the question's tags and usage", async () => {
+  await openLibrary();
+
+  expect(
+    await screen.findByText("#cells · used 3 times · 68% correct"),
+  ).toBeOnTheScreen();
+});
+
+test("removing an earlier choice keeps the key on the same text", async () => {
+  stubServer.setResponse("updateQuestion", questionDetail);
+  await openLibrary();
+  await fireEvent.press(await screen.findByText(bankQuestion.prompt));
+
+  await pressControl("Remove choice A");
+  await pressControl("Save question");
+
+  await screen.findByText("Question saved");
+  expect(stubServer.getRequests("updateQuestion")[0].body).toMatchObject({
+    choices: ["Mitochondrion", "Lysosome"],
+    correct: [0],
+  });
+});
+
+test("a save that is retried after a network error sends the same question", async () => {
+  stubServer.setNetworkError("createQuestion");
+  await openLibrary();
+  await pressControl("Add a question");
+  await pressControl("Rating", "radio");
+  await fireEvent.changeText(
+    screen.getByLabelText("Question"),
+    "How clear was it?",
+  );
+  await pressControl("Save question");
+  await screen.findByText("Can't reach server");
+
+  stubServer.setResponse("createQuestion", questionDetail);
+  await pressControl("Save question");
+
+  await screen.findByText("Question saved");
+  const [first, second] = stubServer.getRequests("createQuestion");
+  expect(second.body).toMatchObject({
+    id: first.body.id,
+    prompt: "How clear was it?",
+  });
+});
+
+test("the picker adds a bank question to a new activity", async () => {
+  stubServer.setResponse("listActivities", { items: [] });
+  await openLibrary();
+  await pressControl("Activities", "radio");
+  await pressControl("New activity");
+
+  await pressControl("From bank");
+  await pressControl(/Which organelle/, "checkbox");
+  await pressControl("Add 1 question");
+
+  expect(
+    await screen.findByText(`1. ${bankQuestion.prompt}`),
+  ).toBeOnTheScreen();
+});
+
+test("a public draft is not published before the answer key warning is confirmed", async () => {
+  await openActivity({
+    classId: null,
+    className: null,
+    visibility: "public",
+    category: "biology",
+  });
+
+  await pressControl("Publish");
+
+  await screen.findByText("Publish with answer keys?");
+  expect(stubServer.getRequests("publishActivity")).toEqual([]);
+});
+
+test("the shared link opens the activity in the student app", async () => {
+  const sharing = { shareText: jest.fn().mockResolvedValue() };
+  const activity = await openActivity({ state: "published" }, { sharing });
+
+  await pressControl(/Share link with students/);
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(`rostrum-student://activities/${activity.id}`),
+  );
+});
+
+test("an assistant gets no editing or community controls", async () => {
+  await openActivity({ state: "published", role: "assistant" });
+
+  expect(
+    screen.queryAllByRole("button", {
+      name: /Edit activity|More actions|community/,
+    }),
+  ).toEqual([]);
+});
+
+test("the import preview merges the parser's and the server's rejections in line order", async () => {
+  const bytes = Uint8Array.from(Buffer.from("Twice {=a ~a}\n\nExplain. {}"));
+  stubServer.setResponse("previewQuestionImport", {
+    validRows: [],
+    duplicateRows: [],
+    rejectedRows: [
+      { lineNumber: 1, prompt: "Twice", reason: "choice_repeated" },
+    ],
+  });
+  await openLibrary({
+    files: {
+      pickFile: async () => ({
+        name: "week3.txt",
+        size: bytes.length,
+        readBytes: async () => bytes,
+      }),
+    },
+  });
+
+  await pressControl("Import questions");
+  await pressControl("Choose file");
+
+  const reasons = await screen.findAllByText(/are the same|aren't supported/);
+  expect(reasons.map((reason) => reason.props.children)).toEqual([
+    "Two choices are the same",
+    "Essay questions aren't supported",
+  ]);
+});
