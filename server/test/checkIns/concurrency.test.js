@@ -14,14 +14,14 @@ import {
   postCheckIn,
 } from "../support/sessionFactories.js";
 import { createTestApp } from "../support/testApp.js";
+import { waitUntil } from "../support/waitUntil.js";
 
-const LOCK_WAIT_TIMEOUT_MS = 10_000;
-
-async function waitForBlockedStatement(database) {
-  const timeout = AbortSignal.timeout(LOCK_WAIT_TIMEOUT_MS);
-  const statement =
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-  while ((await database.execute(statement)) === 0) timeout.throwIfAborted();
+function waitForBlockedStatement(database) {
+  return waitUntil(() =>
+    database.execute(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    ),
+  );
 }
 
 /** Commits `runWrite` only once a statement of `sendRequests` is waiting for its locks, and resolves with the responses. */

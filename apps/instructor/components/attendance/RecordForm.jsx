@@ -10,7 +10,6 @@ import {
   useForm,
 } from "@rostrum/ui";
 import { t as translate } from "i18next";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 import { queueManualMark } from "../../hooks/attendance/useAttendance";
@@ -45,11 +44,6 @@ export default function RecordForm({ header, session, record }) {
       navigation.goBack();
     },
   });
-  const { dirty, resetForm } = form;
-
-  useEffect(() => {
-    if (!dirty) resetForm({ values: { status, note } });
-  }, [dirty, resetForm, status, note]);
 
   async function handleClear() {
     form.resetForm();

@@ -43,7 +43,14 @@ export default function RefusedEditCard({ edit }) {
           </Text>
         )}
       </View>
-      <Notice tone="warning" message={getErrorMessage(edit.refusal)} />
+      <Notice
+        tone="warning"
+        message={
+          edit.refusal.code === "not_found"
+            ? t("review.notFound")
+            : getErrorMessage(edit.refusal)
+        }
+      />
       <View>
         <ListRow
           title={t("review.yours")}

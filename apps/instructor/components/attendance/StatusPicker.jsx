@@ -46,13 +46,15 @@ export default function StatusPicker({ label, value, onChange }) {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
+    flexBasis: "45%",
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "center",
     gap: theme.spacing.sm,
-    minWidth: "45%",
     minHeight: 56,
-    paddingHorizontal: theme.spacing.md,
+    padding: theme.spacing.sm,
     borderRadius: theme.radius.button,
   },
 });

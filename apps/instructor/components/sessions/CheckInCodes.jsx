@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   container: {
     gap: theme.spacing.sm,
     paddingHorizontal: theme.spacing.lg,
+    paddingTop: theme.spacing.sm,
     paddingBottom: theme.spacing.md,
   },
   qr: { alignSelf: "center" },

@@ -4,6 +4,7 @@ import {
   LiveCounter,
   Notice,
   Row,
+  Skeleton,
   Text,
   TextButton,
   theme,
@@ -14,8 +15,9 @@ import { StyleSheet, View } from "react-native";
 import { useClass } from "../../hooks/classes/useClasses";
 import RecentCheckIns from "./RecentCheckIns";
 
-/** The part of the live screen below the codes. `liveState` is undefined while loading and after an offline start. */
-export default function CheckInPanel({ session, liveState }) {
+/** The part of the live screen below the codes. Marking by hand stays available when `liveQuery` fails. */
+export default function CheckInPanel({ session, liveQuery }) {
+  const liveState = liveQuery.data;
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
   const joinCode = useClass(session.classId).data?.joinCode;
@@ -25,11 +27,22 @@ export default function CheckInPanel({ session, liveState }) {
   if (!liveState) {
     return (
       <View style={styles.panel}>
-        <Button
-          variant="secondary"
-          label={t("live.markByHand")}
-          onPress={openAttendance}
-        />
+        {liveQuery.isError && (
+          <Notice
+            tone="warning"
+            message={t("live.countUnavailable")}
+            action={{ label: t("common:retry"), onPress: liveQuery.refetch }}
+          />
+        )}
+        {liveQuery.failureCount > 0 ? (
+          <Button
+            variant="secondary"
+            label={t("live.markByHand")}
+            onPress={openAttendance}
+          />
+        ) : (
+          <Skeleton variant="rows" />
+        )}
       </View>
     );
   }

@@ -1,22 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  Badge,
-  EmptyState,
-  formatDate,
-  formatPercent,
-  joinDetails,
-  ListRow,
-  QueryList,
-  Text,
-  TextButton,
-} from "@rostrum/ui";
+import { EmptyState, QueryList, TextButton } from "@rostrum/ui";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useClassSessions } from "../../hooks/sessions/useSessions";
 import EditQueueNotice from "../attendance/EditQueueNotice";
+import SessionCard from "./SessionCard";
 
 export default function SessionList({ classRecord, header }) {
   const { t } = useTranslation("sessions");
@@ -32,41 +22,13 @@ export default function SessionList({ classRecord, header }) {
           navigation.navigate("PastSession", { classId: classRecord.id }),
       };
 
-  function renderSession({ item: session }) {
-    const { id, state, mode, startedAt, attendedCount, expectedCount } =
-      session;
-    const isLive = state === "live";
-    return (
-      <ListRow
-        title={formatDate(startedAt, "dateTime", classRecord.timeZone)}
-        subtitle={joinDetails(
-          t(`common:mode.${mode}`),
-          !isLive && t("list.attended", { attendedCount, expectedCount }),
-        )}
-        trailing={
-          isLive ? (
-            <Badge tone="success" icon={Radio} label={t("list.live")} />
-          ) : (
-            <Text variant="heading">
-              {formatPercent(session.attendanceRate)}
-            </Text>
-          )
-        }
-        onPress={() =>
-          navigation.navigate(isLive ? "LiveSession" : "SessionResults", {
-            sessionId: id,
-          })
-        }
-      />
-    );
-  }
-
   return (
     <QueryList
-      variant="rows"
       query={query}
       items={sessions}
-      renderItem={renderSession}
+      renderItem={({ item }) => (
+        <SessionCard session={item} timeZone={classRecord.timeZone} />
+      )}
       header={
         <>
           {header}

@@ -6,7 +6,7 @@ import {
   showErrorToast,
   showToast,
 } from "@rostrum/ui";
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
@@ -52,7 +52,7 @@ export default function SessionMenu({ session }) {
   return (
     <>
       <IconButton
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         label={t("common:moreActions")}
         isDisabled={reopenSession.isPending || deleteSession.isPending}
         onPress={() => sheetRef.current.open()}

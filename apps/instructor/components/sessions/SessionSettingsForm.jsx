@@ -18,7 +18,6 @@ export default function SessionSettingsForm({ header, session }) {
       mode: session.mode,
       lateAfterMin: String(session.lateAfterMin),
     },
-    enableReinitialize: true,
     validationSchema,
     async onSubmit(values) {
       await updateSession.mutateAsync(values);

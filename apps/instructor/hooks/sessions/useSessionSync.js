@@ -2,10 +2,10 @@ import { useSocketEvent, useSubscriptions } from "@rostrum/api";
 import { useQueryClient } from "@tanstack/react-query";
 import debounce from "lodash/debounce";
 import keyBy from "lodash/keyBy";
-import throttle from "lodash/throttle";
 import uniqBy from "lodash/uniqBy";
-import { useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 import { getAttendanceQueryOptions } from "../attendance/useAttendance";
+import { useBatchedCallback } from "../classes/useBatchedCallback";
 import { getLiveStateKey, getSessionKey } from "./useSessions";
 
 const CHECK_IN_FLUSH_MS = 200;
@@ -42,57 +42,40 @@ function applyCheckInEvents(queryClient, sessionId, events) {
   );
 }
 
-function createCacheUpdater(queryClient, sessionId) {
-  const bufferedEvents = [];
-  const refetchNow = () =>
-    queryClient.invalidateQueries({ queryKey: getSessionKey(sessionId) });
-  const refetchThrottled = throttle(refetchNow, REFETCH_DELAY_MS);
-  // Events carry no flags or totals, and a response in flight can overwrite them.
-  const refetchAfterBurst = debounce(refetchNow, REFETCH_DELAY_MS);
-  const flushEvents = throttle(
-    () => applyCheckInEvents(queryClient, sessionId, bufferedEvents.splice(0)),
-    CHECK_IN_FLUSH_MS,
-  );
-
-  return {
-    refetchNow,
-    refetchThrottled,
-    addCheckInEvent(event) {
-      bufferedEvents.push(event);
-      flushEvents();
-      refetchAfterBurst();
-    },
-    cancelTimers() {
-      [refetchThrottled, refetchAfterBurst, flushEvents].forEach((callback) =>
-        callback.cancel(),
-      );
-    },
-  };
-}
-
 /** Keeps every query of the session current. A burst of check-ins updates the cache 5 times a second. */
 export function useSessionSync({ sessionId, classId }) {
   const queryClient = useQueryClient();
-  const updater = useMemo(
-    () => createCacheUpdater(queryClient, sessionId),
+  const refetchSession = useCallback(
+    () => queryClient.invalidateQueries({ queryKey: getSessionKey(sessionId) }),
     [queryClient, sessionId],
   );
-  useEffect(() => updater.cancelTimers, [updater]);
+  const scheduleRefetch = useBatchedCallback(refetchSession, REFETCH_DELAY_MS);
+  const scheduleCacheUpdate = useBatchedCallback(
+    useCallback(
+      (events) => applyCheckInEvents(queryClient, sessionId, events),
+      [queryClient, sessionId],
+    ),
+    CHECK_IN_FLUSH_MS,
+  );
+  // Events carry no flags or totals, and a response in flight can overwrite them.
+  const refetchAfterBurst = useMemo(
+    () => debounce(refetchSession, REFETCH_DELAY_MS),
+    [refetchSession],
+  );
+  useEffect(() => refetchAfterBurst.cancel, [refetchAfterBurst]);
 
   const filterBySession = (handleEvent) => (event) => {
     if (event.sessionId === sessionId) handleEvent(event);
   };
 
-  useSubscriptions("session", [sessionId], updater.refetchNow);
-  useSocketEvent("checkin", filterBySession(updater.addCheckInEvent));
-  useSocketEvent(
-    "attendance:update",
-    filterBySession(updater.refetchThrottled),
-  );
-  useSocketEvent("session:start", filterBySession(updater.refetchNow));
-  useSocketEvent("session:update", filterBySession(updater.refetchNow));
-  useSocketEvent("session:end", filterBySession(updater.refetchNow));
+  useSubscriptions("session", [sessionId], refetchSession);
+  useSocketEvent("checkin", filterBySession(scheduleCacheUpdate));
+  useSocketEvent("checkin", filterBySession(refetchAfterBurst));
+  useSocketEvent("attendance:update", filterBySession(scheduleRefetch));
+  useSocketEvent("session:start", filterBySession(refetchSession));
+  useSocketEvent("session:update", filterBySession(refetchSession));
+  useSocketEvent("session:end", filterBySession(refetchSession));
   useSocketEvent("class:update", (event) => {
-    if (event.classId === classId) updater.refetchThrottled();
+    if (event.classId === classId) scheduleRefetch();
   });
 }

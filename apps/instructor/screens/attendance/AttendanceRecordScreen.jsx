@@ -1,9 +1,14 @@
-import { hasQueryContent, Notice, Screen, ScrollContent } from "@rostrum/ui";
+import {
+  hasQueryContent,
+  PlaceholderScreen,
+  Notice,
+  Screen,
+  ScrollContent,
+} from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import RecordForm from "../../components/attendance/RecordForm";
 import RecordHistory from "../../components/attendance/RecordHistory";
 import RecordSummary from "../../components/attendance/RecordSummary";
-import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import SessionHeader from "../../components/sessions/SessionHeader";
 import { useAttendance } from "../../hooks/attendance/useAttendance";
 import { useSession } from "../../hooks/sessions/useSessions";

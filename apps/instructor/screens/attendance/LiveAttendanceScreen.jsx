@@ -1,7 +1,6 @@
-import { hasQueryContent, Screen } from "@rostrum/ui";
+import { hasQueryContent, PlaceholderScreen, Screen } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import AttendanceList from "../../components/attendance/AttendanceList";
-import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import SessionHeader from "../../components/sessions/SessionHeader";
 import { useAttendance } from "../../hooks/attendance/useAttendance";
 import { useSession } from "../../hooks/sessions/useSessions";

@@ -4,6 +4,7 @@ import { useIsSocketDisconnected } from "@rostrum/api";
 import {
   ButtonRow,
   hasQueryContent,
+  PlaceholderScreen,
   IconButton,
   LiveCounter,
   Screen,
@@ -23,7 +24,6 @@ import LaunchActivityButton from "../../components/runs/LaunchActivityButton";
 import CheckInCodes from "../../components/sessions/CheckInCodes";
 import CheckInPanel from "../../components/sessions/CheckInPanel";
 import EndSessionButton from "../../components/sessions/EndSessionButton";
-import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import { getAttendanceQueryOptions } from "../../hooks/attendance/useAttendance";
 import { useLiveState, useSession } from "../../hooks/sessions/useSessions";
 import { useSessionSync } from "../../hooks/sessions/useSessionSync";
@@ -37,7 +37,8 @@ export default function LiveSessionScreen({ navigation, route }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const sessionQuery = useSession(sessionId);
   const session = sessionQuery.data;
-  const liveState = useLiveState(sessionId).data;
+  const liveQuery = useLiveState(sessionId);
+  const liveState = liveQuery.data;
   const hasEnded = liveState?.state === "ended";
 
   useKeepAwake();
@@ -118,7 +119,7 @@ export default function LiveSessionScreen({ navigation, route }) {
           onToggle={toggleExpanded}
         />
         {!isExpanded && (
-          <CheckInPanel session={session} liveState={liveState} />
+          <CheckInPanel session={session} liveQuery={liveQuery} />
         )}
       </ScrollView>
     </Screen>

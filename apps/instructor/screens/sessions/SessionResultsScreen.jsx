@@ -1,5 +1,6 @@
 import {
   hasQueryContent,
+  PlaceholderScreen,
   Notice,
   Screen,
   useRefetchOnFocus,
@@ -11,7 +12,6 @@ import AttendanceList from "../../components/attendance/AttendanceList";
 import AttendanceSummary from "../../components/attendance/AttendanceSummary";
 import ExportPdfButton from "../../components/reports/ExportPdfButton";
 import SessionRuns from "../../components/runs/SessionRuns";
-import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import SessionHeader from "../../components/sessions/SessionHeader";
 import SessionMenu from "../../components/sessions/SessionMenu";
 import { useSessionSummary } from "../../hooks/analytics/useSessionSummary";

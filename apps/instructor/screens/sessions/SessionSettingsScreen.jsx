@@ -1,6 +1,5 @@
-import { hasQueryContent } from "@rostrum/ui";
+import { hasQueryContent, PlaceholderScreen } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
-import PlaceholderScreen from "../../components/sessions/PlaceholderScreen";
 import SessionHeader from "../../components/sessions/SessionHeader";
 import SessionSettingsForm from "../../components/sessions/SessionSettingsForm";
 import { useSession } from "../../hooks/sessions/useSessions";

@@ -1,16 +1,23 @@
-import { Button, Field, FormError, Input, useForm } from "@rostrum/ui";
+import {
+  Button,
+  defineCode,
+  Field,
+  FormError,
+  Input,
+  useForm,
+} from "@rostrum/ui";
 import { t as translate } from "i18next";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { object, string } from "yup";
+import { object } from "yup";
 import { useCheckIn } from "../../hooks/checkIn/useCheckIn";
 
 const CODE_LENGTH = 6;
 
-const getIncompleteMessage = () => translate("checkIn:code.incomplete");
 const validationSchema = object({
-  fallbackCode: string()
-    .required(getIncompleteMessage)
-    .length(CODE_LENGTH, getIncompleteMessage),
+  fallbackCode: defineCode(CODE_LENGTH, () =>
+    translate("checkIn:code.incomplete"),
+  ),
 });
 
 /** Submits as soon as the sixth digit is typed. */
@@ -24,11 +31,18 @@ export default function CodeForm({ onResult, autoFocus = false }) {
     onSubmit: async (values) => onResult(await submitCheckIn(values)),
   });
 
-  async function handleChangeText(text) {
-    const fallbackCode = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
-    if (fallbackCode === form.values.fallbackCode) return;
-    await form.setFieldValue("fallbackCode", fallbackCode);
-    if (fallbackCode.length === CODE_LENGTH) form.handleSubmit();
+  const { fallbackCode } = form.values;
+  const { handleSubmit } = form;
+
+  useEffect(() => {
+    if (fallbackCode.length === CODE_LENGTH) handleSubmit();
+  }, [fallbackCode, handleSubmit]);
+
+  function handleChangeText(text) {
+    form.setFieldValue(
+      "fallbackCode",
+      text.replace(/\D/g, "").slice(0, CODE_LENGTH),
+    );
   }
 
   return (
@@ -41,9 +55,9 @@ export default function CodeForm({ onResult, autoFocus = false }) {
         <Input
           isCode
           label={t("code.label")}
-          value={form.values.fallbackCode}
+          value={fallbackCode}
           onChangeText={handleChangeText}
-          onSubmitEditing={() => form.handleSubmit()}
+          onSubmitEditing={() => handleSubmit()}
           isInvalid={Boolean(form.errors.fallbackCode)}
           inputMode="numeric"
           enterKeyHint="done"
@@ -54,7 +68,7 @@ export default function CodeForm({ onResult, autoFocus = false }) {
       <FormError message={form.status} />
       <Button
         label={t("code.submit")}
-        onPress={form.handleSubmit}
+        onPress={handleSubmit}
         isLoading={form.isSubmitting}
       />
     </>

@@ -29,5 +29,5 @@ export default function Viewfinder({ size, isBusy }) {
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { alignSelf: "center" },
+  viewfinder: { alignSelf: "center", marginVertical: theme.spacing.sm },
 });

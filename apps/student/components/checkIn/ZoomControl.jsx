@@ -22,6 +22,8 @@ export default function ZoomControl({ value, onChange }) {
       />
       <Slider
         aria-label={t("scan.zoom")}
+        aria-valuemin={0}
+        aria-valuemax={100}
         aria-valuenow={Math.round(100 * value)}
         value={value}
         onValueChange={onChange}

@@ -7,7 +7,10 @@ import {
 import { findSession } from "./repository.js";
 import { createSessionEndedError, describeSession } from "./rules.js";
 
-export async function getLiveState({ database }, { accountId, sessionId }) {
+export async function getLiveState(
+  { database, clock },
+  { accountId, sessionId },
+) {
   const { session } = await authorizeSession(database, {
     accountId,
     sessionId,
@@ -17,6 +20,7 @@ export async function getLiveState({ database }, { accountId, sessionId }) {
     state: describeSession(session).state,
     ...(await findSessionCounts(database, session)),
     recentCheckIns: await findRecentCheckIns(database, sessionId),
+    serverTime: clock.now(),
   };
 }
 

@@ -164,6 +164,7 @@ export const getSessionLiveState = {
   params: sessionParamsSchema,
   response: {
     200: defineObject({
+      serverTime: dateTimeSchema,
       state: sessionProperties.state,
       checkedInCount: countSchema,
       studentCount: countSchema,

@@ -1,0 +1,84 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  renderApp,
+  setOnline,
+  stubServer,
+} from "../../../../dev/jest/screenTest";
+import App from "../../App";
+import DatePicker from "../../services/DatePicker";
+import {
+  openLiveSession,
+  pressControl,
+  session,
+  stubSession,
+} from "./sessionFixtures";
+
+async function openSessionStart() {
+  stubSession({ isLive: false });
+  await renderApp(App);
+  await pressControl("Start a session");
+  await screen.findByText("Mode");
+}
+
+test("the start form submits the class's default mode and a threshold of 10", async () => {
+  stubServer.setResponse("startSession", session);
+  await openSessionStart();
+
+  await pressControl("Start session");
+
+  await screen.findByLabelText("Check-in QR code");
+  expect(stubServer.getRequests("startSession")).toMatchObject([
+    { body: { mode: "hybrid", lateAfterMin: 10 } },
+  ]);
+});
+
+test("session_already_live opens that session", async () => {
+  stubServer.setError("startSession", 409, "session_already_live", {
+    sessionId: session.id,
+  });
+  await openSessionStart();
+
+  await pressControl("Start session");
+
+  expect(await screen.findByLabelText("Check-in QR code")).toBeOnTheScreen();
+});
+
+test("Start session is disabled offline", async () => {
+  await openSessionStart();
+
+  await setOnline(false);
+
+  expect(screen.getByRole("button", { name: "Start session" })).toBeDisabled();
+});
+
+test("the settings form rejects a fractional threshold", async () => {
+  stubSession({ isLive: true });
+  await openLiveSession();
+  await pressControl("Session settings");
+
+  await fireEvent.changeText(
+    await screen.findByLabelText("Late after (minutes)"),
+    "2.5",
+  );
+  await pressControl("Save");
+
+  expect(
+    await screen.findByText("Enter a whole number from 0 to 720"),
+  ).toBeOnTheScreen();
+});
+
+test("the past session form shows start_in_future", async () => {
+  stubSession({ isLive: false });
+  stubServer.setResponse("listSessions", { items: [] });
+  stubServer.setError("recordPastSession", 400, "start_in_future");
+  await renderApp(App, { services: { DatePicker } });
+  await pressControl(/^Biology 101/);
+  await pressControl("Sessions", "radio");
+  await pressControl("Record a past session");
+
+  await pressControl("Record session");
+
+  expect(
+    await screen.findByText("Choose a time that has already passed"),
+  ).toBeOnTheScreen();
+});
