@@ -21,7 +21,7 @@ import {
   openClass,
 } from "../support/classes.js";
 import { test } from "../support/fixtures.js";
-import { captureScreen } from "../support/screenshots.js";
+import { captureLoadStates, captureScreen } from "../support/screenshots.js";
 
 async function openSampleClass({ app, openApp }) {
   const owner = await createAccount(app, { plan: "professor" });
@@ -193,4 +193,12 @@ test("pending requests", async ({ app, openApp }) => {
     "instructor-pending-requests-empty",
     "Nobody is waiting",
   );
+});
+
+test("roster load states", async ({ app, openApp }) => {
+  const { page } = await openSampleClass({ app, openApp });
+  await captureLoadStates(page, "instructor-roster", {
+    urlPattern: /\/students\?/,
+    openScreen: () => openClass(page),
+  });
 });

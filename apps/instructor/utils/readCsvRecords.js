@@ -5,6 +5,20 @@ const SEPARATOR_DIRECTIVE_PATTERN = /^"?sep=.*/i;
 const HEADER_SEARCH_LINE_COUNT = 100;
 const DELIMITER_SAMPLE_LENGTH = 100_000;
 const MAX_COLUMN_COUNT = 2000;
+const MAX_LINE_COUNT = 100_000;
+const EMPTY_ROW_CHARACTERS = ",;\t \n";
+
+/** A spreadsheet can save a million rows of bare delimiters below the data. */
+function trimTrailingEmptyRows(text) {
+  let endIndex = text.length;
+  while (endIndex > 0 && EMPTY_ROW_CHARACTERS.includes(text[endIndex - 1])) {
+    endIndex -= 1;
+  }
+  const lineEndIndex = text.indexOf("\n", endIndex);
+  return text
+    .slice(0, lineEndIndex === -1 ? undefined : lineEndIndex)
+    .trimEnd();
+}
 
 function assertWellFormed({ data: cells, errors }, lineNumber) {
   // After a stray quote, papaparse merges the following rows into one cell.
@@ -45,10 +59,9 @@ export function readCsvRecords(
   text,
   { isHeaderRow, maxRecordCount, createTooManyRowsError },
 ) {
-  const csvText = text
-    .replace(/\r\n?/g, "\n")
-    .replace(SEPARATOR_DIRECTIVE_PATTERN, "")
-    .trimEnd();
+  const csvText = trimTrailingEmptyRows(
+    text.replace(/\r\n?/g, "\n").replace(SEPARATOR_DIRECTIVE_PATTERN, ""),
+  );
   const records = [];
   let lineNumber = 1;
 
@@ -56,7 +69,9 @@ export function readCsvRecords(
     assertWellFormed(result, lineNumber);
     const cells = result.data.map((cell) => cell.trim());
     if (cells.some(Boolean)) records.push({ lineNumber, cells });
-    if (records.length > maxRecordCount) throw createTooManyRowsError();
+    if (records.length > maxRecordCount || lineNumber > MAX_LINE_COUNT) {
+      throw createTooManyRowsError();
+    }
     lineNumber += result.data.join("").split("\n").length;
   }
 

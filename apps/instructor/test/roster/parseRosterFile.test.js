@@ -139,6 +139,12 @@ test("hasHeader skips an unrecognized header and the title above it", () => {
   expect(rows).toMatchObject([{ externalId: "1", name: "Weber" }]);
 });
 
+test("a million empty rows below the data are ignored", () => {
+  expect(
+    parseLines([HEADER, "1,Amara,", ",,\r\n".repeat(1_000_000)]).rows,
+  ).toHaveLength(1);
+});
+
 test("a file of 3,000 students is accepted", () => {
   expect(parseLines([HEADER, ...createStudentLines(3000)]).rows).toHaveLength(
     3000,

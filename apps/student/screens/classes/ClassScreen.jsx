@@ -4,6 +4,7 @@ import {
   QueryView,
   Screen,
   StackHeader,
+  useRefetchOnFocus,
 } from "@rostrum/ui";
 import UserX from "lucide-react-native/icons/user-x";
 import { useTranslation } from "react-i18next";
@@ -14,6 +15,7 @@ import { useEnrollments } from "../../hooks/classes/useEnrollments";
 export default function ClassScreen({ navigation, route }) {
   const { t } = useTranslation("classes");
   const query = useEnrollments();
+  useRefetchOnFocus(query);
   const enrollment = query.data?.items.find(
     (item) => item.classId === route.params.classId,
   );

@@ -68,9 +68,10 @@ export function findClassByJoinCode(database, joinCode) {
 }
 
 /** Locks a class for an account that is not yet its member. */
-export function lockClassForJoining(transaction, classId) {
+export function lockClassForJoining(transaction, { classId, isExclusive }) {
   return transaction.queryRow(
-    "SELECT owner_id, archived FROM classes WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
+    `SELECT owner_id, archived FROM classes WHERE id = $1 AND deleted_at IS NULL
+     ${isExclusive ? "FOR NO KEY UPDATE" : "FOR SHARE"}`,
     [classId],
   );
 }

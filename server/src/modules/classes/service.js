@@ -53,11 +53,14 @@ export async function lockAccount(transaction, accountId) {
 }
 
 /** Throws unless `classId` accepts new students and assistants. */
-export async function lockJoinableClass(transaction, classId) {
-  const classRecord = await repository.lockClassForJoining(
-    transaction,
+export async function lockJoinableClass(
+  transaction,
+  { classId, isExclusive = false },
+) {
+  const classRecord = await repository.lockClassForJoining(transaction, {
     classId,
-  );
+    isExclusive,
+  });
   if (!classRecord) throw createNotFoundError();
   if (classRecord.archived) {
     throw new ApiError(

@@ -74,16 +74,23 @@ export async function canUndoLink(database, studentId) {
   return row.canUndoLink;
 }
 
-/** Lists the rows that a join request can match by account, ID or email. */
-export function listCandidateRows(
-  database,
+/** Locks the rows that a join request can match, so that two accounts cannot both link to one. */
+export function lockCandidateRows(
+  transaction,
   { classId, accountId, externalId, email },
 ) {
-  return database.queryRows(
+  // With OR instead of UNION, PostgreSQL scans a freshly imported roster.
+  return transaction.queryRows(
     `SELECT id, external_id, name, email, status, account_id
      FROM students
-     WHERE class_id = $1
-       AND (account_id = $2 OR email = $4 OR lower(external_id) = lower(coalesce($3, $4) COLLATE "und-x-icu"))`,
+     WHERE id IN (
+       SELECT id FROM students WHERE class_id = $1 AND account_id = $2
+       UNION SELECT id FROM students WHERE class_id = $1 AND email = $4
+       UNION SELECT id FROM students
+         WHERE class_id = $1 AND lower(external_id) = lower(coalesce($3, $4) COLLATE "und-x-icu")
+     )
+     ORDER BY id
+     FOR NO KEY UPDATE`,
     [classId, accountId, externalId, email],
   );
 }

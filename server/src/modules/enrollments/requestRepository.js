@@ -20,6 +20,14 @@ export function findRequest(database, { classId, requestId }) {
   ]);
 }
 
+export async function hasAccountRequest(database, { classId, accountId }) {
+  const request = await database.queryRow(
+    "SELECT id FROM enrollment_requests WHERE class_id = $1 AND account_id = $2",
+    [classId, accountId],
+  );
+  return request !== undefined;
+}
+
 /** A repeated request keeps its pending check-ins and takes the new `externalId`. */
 export function upsertRequest(
   database,

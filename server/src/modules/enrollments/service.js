@@ -19,7 +19,11 @@ import { normalizeField } from "../students/studentFields.js";
 import { linkAccountsToRows } from "./linking.js";
 import { createRequestMatcher } from "./matching.js";
 import * as repository from "./repository.js";
-import { deleteAccountRequest, upsertRequest } from "./requestRepository.js";
+import {
+  deleteAccountRequest,
+  hasAccountRequest,
+  upsertRequest,
+} from "./requestRepository.js";
 
 const JOIN_CODE_ATTEMPT_LIMIT = {
   maxAttempts: 10,
@@ -96,7 +100,12 @@ export async function joinClass(context, { accountId, joinCode, externalId }) {
 
   await context.database.runTransaction(async (transaction) => {
     const { displayName, email } = await lockAccount(transaction, accountId);
-    await lockJoinableClass(transaction, classId);
+    // First joins run in parallel. Resolving an earlier request writes attendance, which needs the exclusive lock.
+    const isExclusive = await hasAccountRequest(transaction, {
+      classId,
+      accountId,
+    });
+    await lockJoinableClass(transaction, { classId, isExclusive });
     const request = {
       classId,
       accountId,
@@ -104,7 +113,7 @@ export async function joinClass(context, { accountId, joinCode, externalId }) {
       name: displayName,
       email,
     };
-    const candidateRows = await repository.listCandidateRows(
+    const candidateRows = await repository.lockCandidateRows(
       transaction,
       request,
     );

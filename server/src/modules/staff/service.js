@@ -149,7 +149,7 @@ export async function redeemAssistantInvite(context, { accountId, code }) {
   const { classId } = invite;
 
   await context.database.runTransaction(async (transaction) => {
-    const { ownerId } = await lockJoinableClass(transaction, classId);
+    const { ownerId } = await lockJoinableClass(transaction, { classId });
     if (ownerId === accountId) throw createIsOwnerError(classId);
     const insertedCount = await repository.insertAssistant(transaction, {
       classId,
