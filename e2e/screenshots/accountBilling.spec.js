@@ -4,7 +4,7 @@ import {
   createStudent,
 } from "../../server/test/support/factories.js";
 import { captureWithText, openAccount } from "../support/accountActions.js";
-import { pressButton, setAirplaneMode } from "../support/actions.js";
+import { fillField, pressButton, setAirplaneMode } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
 import { captureLoadStates } from "../support/screenshots.js";
 
@@ -125,3 +125,32 @@ for (const { name, text, details } of PROMPTS) {
     await captureWithText(page, text, `instructor-upgrade-${name}`);
   });
 }
+
+test("upgrade prompt with the comparison and a failed purchase", async ({
+  app,
+  openApp,
+}) => {
+  const owner = await createAccount(app);
+  await createClass(app, owner, { name: "Biology 101" });
+  await createClass(app, owner, { name: "Genetics" });
+  const page = await openApp("instructor", owner);
+  await openAccount(page, "instructor");
+  await pressButton(page, "Manage subscription");
+  await pressButton(page, "Fail the next purchase");
+  await pressButton(page, "Back");
+  await pressButton(page, "New class");
+  await fillField(page, "Class name", "Cell Biology Lab");
+  await pressButton(page, "Create class");
+  await pressButton(page, "Compare plans");
+  await captureWithText(
+    page,
+    "Analytics history",
+    "instructor-upgrade-comparison",
+  );
+  await pressButton(page, "Continue");
+  await captureWithText(
+    page,
+    /^The purchase didn't go through/,
+    "instructor-upgrade-failed",
+  );
+});

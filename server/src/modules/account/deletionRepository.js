@@ -33,7 +33,7 @@ export function findAffectedMemberships(transaction, accountId) {
 
 /** Foreign keys delete or unlink every other row. */
 export async function deleteAccount(transaction, accountId) {
-  // Classes go first: with one statement, a row that two cascades update fails its foreign key check.
+  // Classes go first because a check-in batch locks its classes before its accounts.
   await transaction.execute("DELETE FROM classes WHERE owner_id = $1", [
     accountId,
   ]);
