@@ -1,6 +1,7 @@
 import { showToast } from "@rostrum/ui";
 import { createSharedBrowserServices } from "../browser/sharedBrowserServices";
 import BrowserDatePicker from "./BrowserDatePicker";
+import "./browser.css";
 
 const fileNamesByUri = new Map();
 
