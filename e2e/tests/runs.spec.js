@@ -11,6 +11,7 @@ import {
 } from "../../server/test/support/runFactories.js";
 import { fillField, getVisibleText, pressButton } from "../support/actions.js";
 import { expect, test } from "../support/fixtures.js";
+import { captureQr, scanQr } from "../support/qr.js";
 import {
   endRun,
   enterAnswer,
@@ -59,6 +60,32 @@ test("acceptance 8: a checked-in-only quiz refuses an absent student with the re
     "You aren't checked in to this session, so you can't answer.",
   );
   expect(await countResponses(app)).toBe(0);
+});
+
+test("a latecomer returns to the open question after checking in", async ({
+  app,
+  openApp,
+}) => {
+  const { owner, student, client } = await createLiveRun(app, {
+    hasSession: true,
+    checkedInOnly: true,
+    secondsPerQuestion: 120,
+  });
+  await client.openQuestion();
+  const { instructorPage, studentPage } = await openBothApps(openApp, {
+    owner,
+    student,
+  });
+  await pressButton(instructorPage, "Return to the live session");
+  await expect(
+    getVisibleText(studentPage, "Only checked-in students can answer."),
+  ).toBeVisible();
+
+  await pressButton(studentPage, "Check in");
+  await scanQr(studentPage, await captureQr(instructorPage));
+  await submitAnswer(studentPage, { choice: "Mitochondrion" });
+
+  expect(await countResponses(app)).toBe(1);
 });
 
 test("acceptance 9: 3 correct answers of 4 give a score of 75", async ({

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button, ButtonRow } from "@rostrum/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
-import Play from "lucide-react-native/icons/play";
+import Zap from "lucide-react-native/icons/zap";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useClass } from "../../hooks/classes/useClasses";
@@ -24,7 +24,7 @@ export default function ClassRuns({ classId }) {
         {!isArchived && !hasLiveRun && (
           <Button
             variant="secondary"
-            icon={Play}
+            icon={Zap}
             label={t("launch.shortLabel")}
             onPress={() => sheetRef.current.open()}
           />

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button, useIsOnline } from "@rostrum/ui";
 import Radio from "lucide-react-native/icons/radio";
+import Zap from "lucide-react-native/icons/zap";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useLiveRun } from "../../hooks/runs/useRunLists";
@@ -30,6 +31,7 @@ export default function LaunchActivityButton({ session }) {
         />
       ) : (
         <Button
+          icon={Zap}
           label={t("launch.title")}
           isDisabled={!isOnline}
           onPress={() => sheetRef.current.open()}

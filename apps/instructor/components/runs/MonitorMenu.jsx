@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { IconButton, joinDetails, MenuSheet } from "@rostrum/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import CirclePlay from "lucide-react-native/icons/circle-play";
-import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -43,7 +43,7 @@ export default function MonitorMenu({ run, onOpenQuestion, onEnd }) {
   return (
     <>
       <IconButton
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         label={t("common:moreActions")}
         onPress={() => menuRef.current.open()}
       />

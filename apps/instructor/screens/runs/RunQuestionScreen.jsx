@@ -23,10 +23,10 @@ const getAnswerKey = (textAnswer) => `text:${textAnswer.normalizedAnswer}`;
 
 /** Returns the distinct text answers of all `rounds`, followed by the accepted answers that nobody gave. */
 function mergeTextAnswers(rounds, normalizedKey) {
-  const acceptedAnswers = (normalizedKey ?? []).map(
-    (normalizedAnswer, index) => ({
-      text: rounds[0].acceptedAnswers[index],
-      normalizedAnswer,
+  const acceptedAnswers = (rounds[0]?.acceptedAnswers ?? []).map(
+    (text, index) => ({
+      text,
+      normalizedAnswer: normalizedKey[index],
       count: 0,
       isCorrect: true,
     }),

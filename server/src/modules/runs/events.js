@@ -35,26 +35,22 @@ export async function recordRunEvent(transaction, runId, eventName) {
   return { eventName, ...(await getPublicRunState(transaction, runId)) };
 }
 
-export function getRunRooms(run, audience) {
-  return [
+export function getRunRooms(run) {
+  return ["staff", "students"].flatMap((audience) => [
     getRoom("class", run.classId, audience),
     getRoom("run", run.id, audience),
-  ];
+  ]);
 }
 
 export function emitRunEvents({ realtime, clock }, events) {
   for (const { eventName, run, question } of events) {
-    realtime.emitEvent(
-      [...getRunRooms(run, "students"), ...getRunRooms(run, "staff")],
-      eventName,
-      {
-        runId: run.id,
-        classId: run.classId,
-        serverTime: clock.now(),
-        run,
-        question,
-      },
-    );
+    realtime.emitEvent(getRunRooms(run), eventName, {
+      runId: run.id,
+      classId: run.classId,
+      serverTime: clock.now(),
+      run,
+      question,
+    });
     realtime.notifyDisplays(run.classId);
   }
 }

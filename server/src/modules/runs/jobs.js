@@ -57,7 +57,7 @@ async function closeExpiredRuns(context) {
 async function emitRunHeartbeats({ database, realtime, clock }) {
   const endedAfter = addMilliseconds(clock.now(), -HEARTBEAT_AFTER_END_MS);
   for (const run of await findRecentLiveRuns(database, endedAfter)) {
-    realtime.emitLocalEvent(getRunRooms(run, "students"), "run:heartbeat", {
+    realtime.emitLocalEvent(getRunRooms(run), "run:heartbeat", {
       runId: run.id,
       classId: run.classId,
       stateVersion: run.stateVersion,

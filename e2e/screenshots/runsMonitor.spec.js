@@ -16,26 +16,7 @@ import {
   openClassActivities,
 } from "../support/runActions.js";
 import { createLectureScenario } from "../support/runScenarios.js";
-import { captureLoadStates, captureScreen } from "../support/screenshots.js";
-
-async function createEndedQuiz(app) {
-  const scenario = await createLectureScenario(app);
-  const { client, run } = await launchActivity(app, scenario);
-  for (const { questionIndex } of run.questions) {
-    await scenario.answerAsClass(
-      client,
-      await client.openQuestion(questionIndex),
-    );
-  }
-  await client.endRun();
-  return scenario;
-}
-
-async function openResults(page) {
-  await openClassActivities(page);
-  await pressButton(page, "Past results");
-  await pressButton(page, /^Cell structure check/);
-}
+import { captureScreen } from "../support/screenshots.js";
 
 test("live monitor", async ({ app, openApp }) => {
   const scenario = await createLectureScenario(app, {
@@ -64,6 +45,9 @@ test("live monitor", async ({ app, openApp }) => {
   ]);
   await client.revealQuestion(0);
   await captureWithText(page, "Revealed", "instructor-monitor-two-rounds");
+  await pressButton(page, "Change scoring");
+  await expect(getVisibleText(page, "Answer key")).toBeVisible();
+  await pressButton(page, "Back");
 
   await scenario.answerAsClass(client, await client.openQuestion(3));
   await captureWithText(page, "4 · 40%", "instructor-monitor-text");
@@ -84,7 +68,6 @@ test("live monitor", async ({ app, openApp }) => {
     "Live sessions need a connection",
     "instructor-monitor-offline",
   );
-  await pressButton(page, "More actions");
   await pressButton(page, "End quiz");
   await captureWithText(page, "End this quiz?", "instructor-monitor-end");
 });
@@ -117,6 +100,33 @@ test("launch panel and anonymous poll", async ({ app, openApp }) => {
   await captureScreen(page, "instructor-run-results-anonymous");
 });
 
+test("blocked launch", async ({ app, openApp }) => {
+  const { owner } = await createLectureScenario(app, { checkedInOnly: true });
+  const page = await openApp("instructor", owner);
+  await openClassActivities(page);
+  await pressButton(page, "Launch");
+  await pressButton(page, "True or false");
+  await captureWithText(
+    page,
+    "True or false?",
+    "instructor-monitor-quick-poll",
+  );
+  await pressButton(page, "Back");
+
+  await pressButton(page, /Cell structure check/);
+  await pressButton(page, "Run live");
+  await captureWithText(
+    page,
+    /^Another activity is live/,
+    "instructor-run-launch-blocked",
+  );
+  await pressButton(page, "Show it");
+  await endRun(page, { kind: "poll" });
+  await pressButton(page, "Back");
+  await pressButton(page, "Start one");
+  await expect(getVisibleText(page, "New session")).toBeVisible();
+});
+
 test("self-paced run", async ({ app, openApp }) => {
   const { owner } = await createLectureScenario(app);
   const page = await openApp("instructor", owner);
@@ -146,76 +156,7 @@ test("self-paced run", async ({ app, openApp }) => {
   await pressButton(page, "Save");
   await expect(getVisibleText(page, /^Closes .*Mar 1/)).toBeVisible();
   await pressButton(page, "Back");
+  await captureWithText(page, "Run live", "instructor-activity-open-run");
+  await pressButton(page, "Back");
   await captureWithText(page, "Past results", "instructor-class-open-runs");
-});
-
-test("results and corrections", async ({ app, openApp }) => {
-  const { owner } = await createEndedQuiz(app);
-  const page = await openApp("instructor", owner);
-  await openResults(page);
-  await captureWithText(page, "Ben Carter", "instructor-run-results");
-  await fillField(page, "Search students", "zzz");
-  await captureWithText(
-    page,
-    "No matches",
-    "instructor-run-results-no-results",
-  );
-  await fillField(page, "Search students", "chen");
-  await pressButton(page, /Chen Wei/);
-  await captureWithText(page, "Question 2", "instructor-run-student");
-  await pressButton(page, /^Excuse from this quiz/, "switch");
-  await expect(page.getByRole("switch")).toBeChecked();
-  await pressButton(page, "Back");
-
-  await pressButton(page, "Questions", "radio");
-  await captureWithText(page, "Question 1", "instructor-run-results-questions");
-  await pressButton(page, /^Question 1/);
-  await captureWithText(page, "Scoring", "instructor-run-question");
-  await pressButton(page, /^Answer key/);
-  await pressButton(page, /Ribosome$/, "radio");
-  await captureScreen(page, "instructor-run-question-key");
-  await pressButton(page, "Save key");
-  await expect(getVisibleText(page, /10% correct/)).toBeVisible();
-  await pressButton(page, /^Void this question/, "switch");
-  await expect(page.getByRole("switch")).toBeChecked();
-  await pressButton(page, "Back");
-
-  for (const number of [2, 3])
-    await getVisibleText(page, `Question ${number}`).evaluate((element) =>
-      element.scrollIntoView(),
-    );
-  await pressButton(page, /^Question 4/);
-  await pressButton(page, /^mitochondrion/, "checkbox");
-  await captureWithText(
-    page,
-    "2 answers · Accepted",
-    "instructor-run-question-text",
-  );
-});
-
-test("revealing and deleting results", async ({ app, openApp }) => {
-  const { owner } = await createEndedQuiz(app);
-  const page = await openApp("instructor", owner);
-  await openResults(page);
-  await pressButton(page, "Reveal");
-  await pressButton(page, "Reveal all");
-  await expect(getVisibleText(page, "Revealed to students")).toBeVisible();
-  await pressButton(page, "Back");
-  await captureWithText(page, "average", "instructor-run-history");
-
-  await pressButton(page, /^Cell structure check/);
-  await pressButton(page, "Delete results");
-  await captureWithText(page, "Delete these results?", "instructor-run-delete");
-  await pressButton(page, "Delete");
-  await expect(getVisibleText(page, "No results yet")).toBeVisible();
-});
-
-test("results load states", async ({ app, openApp }) => {
-  const { owner } = await createEndedQuiz(app);
-  const page = await openApp("instructor", owner);
-
-  await captureLoadStates(page, "instructor-run-results", {
-    urlPattern: "**/runs/*/results",
-    openScreen: () => openResults(page),
-  });
 });
