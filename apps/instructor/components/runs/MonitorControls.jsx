@@ -17,7 +17,9 @@ export default function MonitorControls({ run, question, commands, onEnd }) {
   function getCommandProps(command, { questionIndex }) {
     return {
       isLoading: pendingCommand === command,
-      onPress: () => sendCommand(command, questionIndex),
+      onPress() {
+        sendCommand(command, questionIndex);
+      },
     };
   }
 

@@ -11,6 +11,7 @@ import {
 import { renderApp } from "../../../../dev/jest/screenTest";
 import { locales } from "../../locales";
 import { runScreens } from "../../navigation/screens/runScreens";
+import DatePicker from "../../services/DatePicker";
 
 initializeTranslations(locales);
 
@@ -21,11 +22,15 @@ export function renderRunScreen(routeName, params) {
     return null;
   }
 
-  return renderApp(({ services }) => (
-    <AppRoot services={services}>
-      <RootNavigator screens={{ Home: InitialScreen, ...runScreens }} />
-    </AppRoot>
-  ));
+  function TestApp({ services }) {
+    return (
+      <AppRoot services={services}>
+        <RootNavigator screens={{ Home: InitialScreen, ...runScreens }} />
+      </AppRoot>
+    );
+  }
+
+  return renderApp(TestApp, { services: { DatePicker } });
 }
 
 /** An open question, as staff receive it. */
