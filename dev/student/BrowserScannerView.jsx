@@ -77,7 +77,7 @@ const toolbarStyle = {
 };
 
 const controlStyle = {
-  padding: theme.spacing.xs,
+  padding: `0 ${theme.spacing.xs}px`,
   border: "none",
   background: theme.colors.camera,
   color: theme.colors.accent,

@@ -10,6 +10,7 @@ import {
   useForm,
 } from "@rostrum/ui";
 import { t as translate } from "i18next";
+import Eraser from "lucide-react-native/icons/eraser";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 import { queueManualMark } from "../../hooks/attendance/useAttendance";
@@ -61,11 +62,6 @@ export default function RecordForm({ header, session, record }) {
       header={header}
       offlineMessage={t("offlineBanner")}
       submitLabel={t("common:save")}
-      secondaryAction={
-        record.method === "manual" && (
-          <TextButton label={t("record.clear")} onPress={handleClear} />
-        )
-      }
     >
       <RecordSummary session={session} record={record} />
       <Field
@@ -84,6 +80,13 @@ export default function RecordForm({ header, session, record }) {
         hint={t("record.noteHint")}
         enterKeyHint="done"
       />
+      {record.method === "manual" && (
+        <TextButton
+          icon={Eraser}
+          label={t("record.clear")}
+          onPress={handleClear}
+        />
+      )}
       <RecordHistory session={session} studentId={record.studentId} />
     </FormScreen>
   );
