@@ -1,4 +1,5 @@
 import path from "node:path";
+import { MS_PER_DAY, MS_PER_MINUTE } from "../../server/src/lib/time.js";
 import {
   createClass,
   createLinkedStudent,
@@ -14,8 +15,9 @@ export const LONG_CLASS_NAME =
 export const LONG_STUDENT_NAME =
   "María de los Ángeles Fernández-Villaverde y Sánchez de Toledo";
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const SESSION_COUNT = 12;
+const FIRST_NAMES = ["Amara", "Bao", "Chloé", "Elif", "Farid", "Grace", "Hiro"];
+const LAST_NAMES = ["Diallo", "Haddad", "Mensah", "Nguyễn", "Volkov", "Yılmaz"];
 const STUDENTS = [
   {
     name: "Amara Diallo",
@@ -40,7 +42,8 @@ export function getRosterPath(fileName) {
 /** Returns a file with 120 valid rows, and rows without a name on lines 17 and 84. */
 export function createRosterFile() {
   const lines = Array.from({ length: 122 }, (_, index) => {
-    const name = [17, 84].includes(index + 2) ? "" : `Student ${index + 1}`;
+    const fullName = `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`;
+    const name = [17, 84].includes(index + 2) ? "" : fullName;
     return `00${41872 + index},${name},s${index + 1}@example.edu`;
   });
   return {
@@ -60,13 +63,14 @@ async function createPastSession(app, { classRecord, students, daysAgo }) {
     startedAt,
     endedAt: startedAt,
   });
+  const delayMs = daysAgo === 2 ? 14 * MS_PER_MINUTE : 0;
   for (const student of students) {
     const isAbsent = daysAgo > 2 && daysAgo <= 2 + student.absenceCount;
     const checkIn = {
-      status: daysAgo === 2 ? "late" : "present",
+      status: delayMs > 0 ? "late" : "present",
       method: "qr",
       accountId: student.accountId,
-      checkedInAt: startedAt,
+      checkedInAt: new Date(startedAt.getTime() + delayMs),
     };
     await insertRow(app, "attendance_records", {
       sessionId: session.id,

@@ -51,8 +51,8 @@ export default function LiveClassCard({ classRecord }) {
             <Icon icon={ChevronRight} />
           </Row>
         </Row>
-        <Row gap="md">
-          <Text variant="subtitle" numberOfLines={3} style={styles.fill}>
+        <Row isWrapping>
+          <Text variant="subtitle" numberOfLines={3} style={styles.name}>
             {name}
           </Text>
           <Text variant="title">
@@ -78,5 +78,6 @@ export default function LiveClassCard({ classRecord }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
   session: { gap: theme.spacing.sm },
+  name: { flex: 1, minWidth: "50%" },
   fill: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { Avatar, Badge, joinDetails, Notice, Row, Text } from "@rostrum/ui";
+import { Avatar, Badge, Notice, Row, Text } from "@rostrum/ui";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -19,9 +19,10 @@ export default function RequestSummary({ request }) {
         <Avatar name={name} />
         <View style={styles.texts}>
           <Text variant="strong">{name}</Text>
-          <Text variant="caption">
-            {joinDetails(externalId && t("student.id", { externalId }), email)}
-          </Text>
+          {externalId !== null && (
+            <Text variant="caption">{t("student.id", { externalId })}</Text>
+          )}
+          <Text variant="caption">{email}</Text>
         </View>
       </Row>
       {checkInCount > 0 && (

@@ -1,6 +1,7 @@
-import { Avatar, IconButton, ListGroup, ListRow } from "@rostrum/ui";
+import { Avatar, IconButton, ListRow } from "@rostrum/ui";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useRemoveAssistant } from "../../hooks/staff/useAssistants";
 
 export default function AssistantList({ classId, assistants }) {
@@ -8,7 +9,7 @@ export default function AssistantList({ classId, assistants }) {
   const removal = useRemoveAssistant(classId);
 
   return (
-    <ListGroup>
+    <View>
       {assistants.map((assistant) => (
         <ListRow
           key={assistant.id}
@@ -25,6 +26,6 @@ export default function AssistantList({ classId, assistants }) {
           }
         />
       ))}
-    </ListGroup>
+    </View>
   );
 }

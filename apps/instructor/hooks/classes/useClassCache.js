@@ -9,10 +9,13 @@ import { invalidateClasses } from "./useClassMutation";
 const REFETCH_INTERVAL_MS = 1000;
 const PREFETCH_INTERVAL_MS = 30_000;
 
-function prefetchClasses(queryClient, classIds) {
+function prefetchClasses(queryClient, classIds, options) {
   for (const classId of new Set(classIds)) {
-    queryClient.prefetchQuery(getClassQueryOptions(classId));
-    queryClient.prefetchQuery(getStudentsQueryOptions(classId));
+    queryClient.prefetchQuery({ ...getClassQueryOptions(classId), ...options });
+    queryClient.prefetchQuery({
+      ...getStudentsQueryOptions(classId),
+      ...options,
+    });
   }
 }
 
@@ -40,7 +43,9 @@ function setCheckedInCounts(queryClient, checkInEvents) {
 export function useClassCache() {
   const queryClient = useQueryClient();
   return {
-    prefetchClass: (classId) => prefetchClasses(queryClient, [classId]),
+    // Skips data that is in memory, so a flapping connection does not download every roster again.
+    prefetchClass: (classId) =>
+      prefetchClasses(queryClient, [classId], { staleTime: "static" }),
     schedulePrefetch: useBatchedCallback(
       useCallback(
         (classIds) => prefetchClasses(queryClient, classIds),
