@@ -1,8 +1,9 @@
-import { Badge, ListGroup, ListRow, Text } from "@rostrum/ui";
+import { Badge, ListGroup, Row, Text, theme } from "@rostrum/ui";
 import Minus from "lucide-react-native/icons/minus";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { formatDateRange } from "../../utils/analytics/dates";
 import { METRICS } from "../../utils/analytics/metrics";
 
@@ -44,16 +45,33 @@ export default function PeriodComparison({
       </Text>
       <ListGroup>
         {METRICS.map(({ name, formatValue }) => (
-          <ListRow
+          <Row
             key={name}
-            title={`${t(`metrics.${name}`)} ${formatValue(current[name])}`}
-            subtitle={t("insights.previousValue", {
-              value: formatValue(previous[name]),
-            })}
-            trailing={renderChange(name)}
-          />
+            justify="space-between"
+            isWrapping
+            style={styles.metric}
+          >
+            <View>
+              <Text variant="strong">
+                {t("insights.currentValue", {
+                  metric: t(`metrics.${name}`),
+                  value: formatValue(current[name]),
+                })}
+              </Text>
+              <Text variant="caption">
+                {t("insights.previousValue", {
+                  value: formatValue(previous[name]),
+                })}
+              </Text>
+            </View>
+            {renderChange(name)}
+          </Row>
         ))}
       </ListGroup>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  metric: { paddingVertical: theme.spacing.sm },
+});
