@@ -31,7 +31,8 @@ function renderToast({ text1, isVisible, hide, props: { tone, action } }) {
   );
 }
 
-const toastConfig = { notice: renderToast };
+// Before the first toast, the library mounts a hidden but focusable toast of type "success".
+const toastConfig = { notice: renderToast, success: () => null };
 
 /** Draws dialogs and toasts above `children`. A dialog is a plain view, so it never competes with a native modal. */
 export default function OverlayHost({ children }) {
