@@ -40,8 +40,9 @@ async function createFixture(t, plan = "professor") {
 
 test("students are sorted by name, regardless of case and accents", async (t) => {
   const { app, owner, classRecord } = await createFixture(t);
-  for (const name of ["Zoë", "Éloi", "de la Peña"])
+  for (const name of ["Zoë", "Éloi", "de la Peña"]) {
     await createStudent(app, classRecord, { name });
+  }
 
   const students = await listStudents(app, owner, classRecord);
 

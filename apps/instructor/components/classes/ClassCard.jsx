@@ -24,8 +24,9 @@ function formatLastSession({ lastSessionAt, timeZone }) {
     formatDate(timeMs, "fullDate", timeZone) ===
     formatDate(lastSessionAt, "fullDate", timeZone);
   if (isSameDate(nowMs)) return t("classes:card.lastSessionToday");
-  if (isSameDate(nowMs - MS_PER_DAY))
+  if (isSameDate(nowMs - MS_PER_DAY)) {
     return t("classes:card.lastSessionYesterday");
+  }
   return t("classes:card.lastSession", {
     date: formatDate(lastSessionAt, "date", timeZone),
   });

@@ -9,13 +9,18 @@ import { invalidateClasses } from "./useClassMutation";
 const REFETCH_INTERVAL_MS = 1000;
 const PREFETCH_INTERVAL_MS = 30_000;
 
-function prefetchClasses(queryClient, classIds, options) {
+function prefetchClasses(queryClient, classIds) {
   for (const classId of new Set(classIds)) {
-    queryClient.prefetchQuery({ ...getClassQueryOptions(classId), ...options });
-    queryClient.prefetchQuery({
-      ...getStudentsQueryOptions(classId),
-      ...options,
-    });
+    queryClient.prefetchQuery(getClassQueryOptions(classId));
+    queryClient.prefetchQuery(getStudentsQueryOptions(classId));
+  }
+}
+
+/** Skips a roster that is in memory, so that frequent reconnections do not download every roster again. */
+function prefetchUnloadedClass(queryClient, classId) {
+  const { queryKey } = getStudentsQueryOptions(classId);
+  if (!queryClient.getQueryData(queryKey)) {
+    prefetchClasses(queryClient, [classId]);
   }
 }
 
@@ -43,9 +48,7 @@ function setCheckedInCounts(queryClient, checkInEvents) {
 export function useClassCache() {
   const queryClient = useQueryClient();
   return {
-    // Skips data that is in memory, so a flapping connection does not download every roster again.
-    prefetchClass: (classId) =>
-      prefetchClasses(queryClient, [classId], { staleTime: "static" }),
+    prefetchClass: (classId) => prefetchUnloadedClass(queryClient, classId),
     schedulePrefetch: useBatchedCallback(
       useCallback(
         (classIds) => prefetchClasses(queryClient, classIds),

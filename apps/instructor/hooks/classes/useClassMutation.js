@@ -33,8 +33,9 @@ export function useClassAction(
   });
 
   async function runAction(variables) {
-    if (getConfirmation && !(await confirmAction(getConfirmation(variables))))
+    if (getConfirmation && !(await confirmAction(getConfirmation(variables)))) {
       return;
+    }
     mutation.mutate(variables);
   }
 

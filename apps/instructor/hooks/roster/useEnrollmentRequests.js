@@ -41,13 +41,14 @@ export function useApproveAllRequests(classId) {
       confirmLabel: t("requests.approve"),
     }),
     onSuccess({ approvedCount, skippedCount }) {
-      if (skippedCount === 0)
+      if (skippedCount === 0) {
         showToast(t("approveAll.done", { approvedCount }));
-      else
+      } else {
         showToast(
           t("approveAll.skipped", { approvedCount, count: skippedCount }),
           { tone: "info" },
         );
+      }
     },
   });
 }

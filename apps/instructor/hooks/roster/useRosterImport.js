@@ -28,8 +28,9 @@ export function useRosterFile() {
   } = useMutation({
     async mutationFn({ file, columnMapping }) {
       const source = file ?? (await pickFileBytes(files));
-      if (source)
+      if (source) {
         setRosterFile(parseFile({ id: uniqueId(), ...source }, columnMapping));
+      }
     },
     gcTime: 0,
   });

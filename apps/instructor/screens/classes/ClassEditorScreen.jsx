@@ -10,12 +10,13 @@ export default function ClassEditorScreen({ route }) {
   const query = useClass(classId);
 
   if (!classId) return <ClassForm />;
-  if (!query.data)
+  if (!query.data) {
     return (
       <PlaceholderScreen
         header={<StackHeader title={t("editor.editTitle")} />}
         query={query}
       />
     );
+  }
   return <ClassSettings classRecord={query.data} />;
 }

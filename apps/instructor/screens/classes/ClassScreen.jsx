@@ -16,13 +16,14 @@ export default function ClassScreen({ route }) {
   const { t } = useTranslation("classes");
   const query = useClass(route.params.classId);
   useRefetchOnFocus(query);
-  if (!hasQueryContent(query))
+  if (!hasQueryContent(query)) {
     return (
       <PlaceholderScreen
         header={<StackHeader title={t("class")} />}
         query={query}
       />
     );
+  }
 
   const classRecord = query.data;
   return (

@@ -8,12 +8,13 @@ export default function StudentEditorScreen({ route }) {
   const { classId, studentId } = route.params;
   const query = useStudent(classId, studentId);
 
-  if (studentId && !query.data)
+  if (studentId && !query.data) {
     return (
       <PlaceholderScreen
         header={<StackHeader title={t("editor.editTitle")} />}
         query={query}
       />
     );
+  }
   return <StudentForm classId={classId} student={query.data} />;
 }

@@ -33,13 +33,13 @@ function partitionRecords(records, { header, isCanvasGradebook }) {
     const { lineNumber, cells } = record;
     const reason =
       lineNumber < header.lineNumber ? "heading" : getSkipReason(cells);
-    if (reason)
+    if (reason) {
       skippedRows.push({
         lineNumber,
         reason,
         text: cells.filter(Boolean).slice(0, 2).join(" "),
       });
-    else studentRecords.push(record);
+    } else studentRecords.push(record);
   }
   return { studentRecords, skippedRows };
 }

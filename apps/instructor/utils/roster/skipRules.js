@@ -58,10 +58,12 @@ export function createSkipRule(headerCells, isCanvasGradebook) {
     if (
       isCanvasTestStudent(cells) ||
       hasMatchingCell(cells, BLACKBOARD_PREVIEW_USER_PATTERN)
-    )
+    ) {
       return "test_student";
-    if (roleColumn !== null && !hasStudentRole(cells[roleColumn]))
+    }
+    if (roleColumn !== null && !hasStudentRole(cells[roleColumn])) {
       return "other_role";
+    }
     return null;
   };
 }

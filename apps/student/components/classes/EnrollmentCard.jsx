@@ -14,8 +14,9 @@ export default function EnrollmentCard({ enrollment }) {
   const { classId, className, status, archived, liveSession } = enrollment;
   const openClass = () => navigation.navigate("Class", { classId });
 
-  if (liveSession)
+  if (liveSession) {
     return <LiveSessionCard enrollment={enrollment} onOpenClass={openClass} />;
+  }
 
   if (status === "pending") {
     return (

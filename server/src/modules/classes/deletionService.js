@@ -5,12 +5,11 @@ import * as repository from "./deletionRepository.js";
 import { emitClassAdded, emitRosterUpdate } from "./events.js";
 import { emitSessionAndRunsEnded, endSessionAndRuns } from "./liveState.js";
 import { listMemberAccountIds } from "./repository.js";
+import { lockAccount, runClassTransaction } from "./locks.js";
 import {
   assertClassCapacity,
   getClass,
-  lockAccount,
   notifyClassMembers,
-  runClassTransaction,
 } from "./service.js";
 
 const BACKUP_RETENTION_MS = 30 * MS_PER_DAY;
@@ -73,8 +72,9 @@ export async function restoreDeletedClass(context, { accountId, classId }) {
       classId,
       now,
     });
-    if (!classRecord.archived)
+    if (!classRecord.archived) {
       await assertClassCapacity(transaction, { owner, now });
+    }
     await repository.setDeletedAt(transaction, { classId, deletedAt: null });
   });
   emitClassAdded(context, { classId, accountId });

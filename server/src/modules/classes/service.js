@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { ApiError, createNotFoundError } from "../../lib/errors.js";
+import { createNotFoundError } from "../../lib/errors.js";
 import { generateCode } from "../../lib/secrets.js";
 import { authorizeClass } from "../access/service.js";
 import {
@@ -9,6 +9,7 @@ import {
 } from "../plans/plans.js";
 import { emitClassAdded, emitClassUpdate, emitRosterUpdate } from "./events.js";
 import { emitSessionAndRunsEnded, endSessionAndRuns } from "./liveState.js";
+import { lockAccount, runClassTransaction } from "./locks.js";
 import * as repository from "./repository.js";
 
 const JOIN_CODE_LENGTH = 6;
@@ -45,33 +46,6 @@ async function generateUnusedJoinCode(database) {
   return joinCode;
 }
 
-/** Throws 404 when the account was deleted after the request was authenticated. */
-export async function lockAccount(transaction, accountId) {
-  const account = await repository.lockAccount(transaction, accountId);
-  if (!account) throw createNotFoundError();
-  return account;
-}
-
-/** Throws unless `classId` accepts new students and assistants. */
-export async function lockJoinableClass(
-  transaction,
-  { classId, isExclusive = false },
-) {
-  const classRecord = await repository.lockClassForJoining(transaction, {
-    classId,
-    isExclusive,
-  });
-  if (!classRecord) throw createNotFoundError();
-  if (classRecord.archived) {
-    throw new ApiError(
-      409,
-      "class_not_joinable",
-      `Class ${classId} is archived and accepts no members.`,
-    );
-  }
-  return classRecord;
-}
-
 /** Throws 402 unless `owner`, a result of `lockAccount`, may have one more active class. */
 export async function assertClassCapacity(transaction, { owner, now }) {
   assertPlanAllows({
@@ -79,23 +53,6 @@ export async function assertClassCapacity(transaction, { owner, now }) {
     limit: "classes",
     requestedCount:
       (await repository.countActiveClasses(transaction, owner.id)) + 1,
-  });
-}
-
-/** Runs `callback(transaction, classRecord)` while no other request can change the class or its roster. */
-export function runClassTransaction(
-  database,
-  { accountId, classId, permission, lock = "update" },
-  callback,
-) {
-  return database.runTransaction(async (transaction) => {
-    const classRecord = await authorizeClass(transaction, {
-      accountId,
-      classId,
-      permission,
-      lock,
-    });
-    return callback(transaction, classRecord);
   });
 }
 

@@ -79,8 +79,9 @@ export function selectUnambiguousRequests(requests) {
 
   return requests.filter((request) => {
     if (findByTarget(getTargetKey(request)).length > 1) return false;
-    if (request.reason === "no_match")
+    if (request.reason === "no_match") {
       return findByName(getNameKey(request)).length <= 1;
+    }
     return request.reason === "roster_match";
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
 import { emitRosterUpdate } from "../classes/events.js";
-import { runClassTransaction } from "../classes/service.js";
+import { runClassTransaction } from "../classes/locks.js";
 import { createAlreadyLinkedError } from "../students/linkService.js";
 import {
   findStudentByExternalId,
@@ -75,12 +75,13 @@ async function prepareTargetRow(
     student.accountId !== null && student.accountId !== request.accountId;
   if (hasOtherAccount && !replaceLink) throw createAlreadyLinkedError(student);
   if (hasOtherAccount) await unlinkAccount(transaction, student);
-  if (student.status === "removed")
+  if (student.status === "removed") {
     await enrollStudents(transaction, {
       classRecord,
       students: [student],
       now,
     });
+  }
   return student;
 }
 
@@ -158,8 +159,9 @@ export async function approveAllEnrollmentRequests(
       for (const request of selectUnambiguousRequests(requests)) {
         const studentId = request.matches[0]?.id ?? randomUUID();
         links.push({ studentId, accountId: request.accountId });
-        if (request.reason === "no_match")
+        if (request.reason === "no_match") {
           newStudents.push({ ...toNewStudent(request), id: studentId });
+        }
       }
       await enrollStudents(transaction, {
         classRecord,

@@ -13,7 +13,7 @@ import {
   lockAccount,
   lockJoinableClass,
   runClassTransaction,
-} from "../classes/service.js";
+} from "../classes/locks.js";
 import { unlinkAccount } from "../students/repository.js";
 import { normalizeField } from "../students/studentFields.js";
 import { linkAccountsToRows } from "./linking.js";

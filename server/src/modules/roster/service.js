@@ -2,7 +2,7 @@ import { ApiError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
 import { emitRosterUpdate } from "../classes/events.js";
 import { updateClass } from "../classes/repository.js";
-import { runClassTransaction } from "../classes/service.js";
+import { runClassTransaction } from "../classes/locks.js";
 import {
   countEnrolledStudents,
   listRosterRows,

@@ -5,11 +5,8 @@ import { addMilliseconds, MS_PER_DAY, MS_PER_MINUTE } from "../../lib/time.js";
 import { authorizeClass } from "../access/service.js";
 import { limitFailedAttempts } from "../attempts/service.js";
 import { emitClassAdded, emitClassUpdate } from "../classes/events.js";
-import {
-  getClass,
-  lockJoinableClass,
-  runClassTransaction,
-} from "../classes/service.js";
+import { lockJoinableClass, runClassTransaction } from "../classes/locks.js";
+import { getClass } from "../classes/service.js";
 import * as repository from "./repository.js";
 
 const INVITE_CODE_LENGTH = 8;

@@ -1,7 +1,7 @@
 import { ApiError } from "../../lib/errors.js";
 import { moveAccountCheckIns } from "../attendance/linkedRecords.js";
 import { emitRosterUpdate } from "../classes/events.js";
-import { runClassTransaction } from "../classes/service.js";
+import { runClassTransaction } from "../classes/locks.js";
 import { linkAccountsToRows } from "../enrollments/linking.js";
 import { moveAccountResponses } from "../runs/linkedRecords.js";
 import { unlinkAccount } from "./repository.js";

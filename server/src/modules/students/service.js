@@ -1,7 +1,7 @@
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
 import { emitRosterUpdate } from "../classes/events.js";
-import { runClassTransaction } from "../classes/service.js";
+import { runClassTransaction } from "../classes/locks.js";
 import { resolveLinkedRequests } from "../enrollments/linking.js";
 import { assertPlanAllows, getEffectivePlan } from "../plans/plans.js";
 import * as repository from "./repository.js";
@@ -95,8 +95,9 @@ export async function addStudent(context, { accountId, classId, ...fields }) {
         transaction,
         { classId, externalId: newStudent.externalId },
       );
-      if (existingStudent?.status === "enrolled")
+      if (existingStudent?.status === "enrolled") {
         throw createExternalIdTakenError(existingStudent);
+      }
       const [row] = await enrollStudents(transaction, {
         classRecord,
         students: [newStudent],
@@ -129,8 +130,9 @@ export async function updateStudent(
         transaction,
         updatedStudent,
       );
-      if (existingStudent && existingStudent.id !== studentId)
+      if (existingStudent && existingStudent.id !== studentId) {
         throw createExternalIdTakenError(existingStudent);
+      }
       await repository.updateStudent(transaction, updatedStudent);
       return updatedStudent;
     },

@@ -33,8 +33,9 @@ export default function CommitFooter({
   function getLabel() {
     if (!preview) return t("import.action");
     if (!hasChanges) return t("import.nothingToImport");
-    if (removedCount > 0)
+    if (removedCount > 0) {
       return t("import.commitAndRemove", { count: addedCount, removedCount });
+    }
     return t("import.commit", { count: addedCount });
   }
 
