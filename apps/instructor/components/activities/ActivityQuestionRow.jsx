@@ -55,7 +55,7 @@ export default function ActivityQuestionRow({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 0 },
+  card: { gap: 0, paddingBottom: theme.spacing.xs },
   actions: { gap: 0, marginRight: -theme.spacing.md },
   type: { flex: 1 },
 });

@@ -92,7 +92,14 @@ export default function CommentList({ post, header }) {
         renderItem={({ item }) => (
           <CommentRow comment={item} onOpenMenu={() => openMenu(item)} />
         )}
-        empty={<Notice icon={MessageCircle} message={t("comments.empty")} />}
+        empty={
+          <Notice
+            icon={MessageCircle}
+            message={
+              post.commentCount > 0 ? t("comments.hidden") : t("comments.empty")
+            }
+          />
+        }
       />
       <MenuSheet
         ref={menuRef}

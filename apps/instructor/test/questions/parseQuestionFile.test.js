@@ -31,6 +31,14 @@ test.each(["latin1", "utf16le"])(
   },
 );
 
+test("a file over 2 MB throws file_too_large", () => {
+  const bytes = new Uint8Array(2 * 1024 * 1024 + 1);
+
+  expect(() => parseQuestionFile({ name: "a.gift", bytes })).toThrow(
+    expect.objectContaining({ code: "file_too_large" }),
+  );
+});
+
 test("a NUL byte throws question_file_not_text", () => {
   expect(() => parseText("a.txt", "Q\0 {T}")).toThrow(
     expect.objectContaining({ code: "question_file_not_text" }),

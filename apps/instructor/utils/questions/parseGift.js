@@ -54,43 +54,49 @@ function escapeCharacters(text, characters) {
   );
 }
 
-function parseBlock({ lines, comments, categoryTags }) {
-  const source = lines.join("\n");
-  const [, stem, answers = "", tail] = source
-    .slice(0, MAX_BLOCK_LENGTH)
-    .match(PARTS_PATTERN);
-  const prompt = stem.trim() || source;
-  const mediaReason =
-    MEDIA_PATTERN.test(source) && !prompt.startsWith("[plain]") && "media";
-  if (source.length > MAX_BLOCK_LENGTH)
-    return { prompt, reason: mediaReason || "prompt_too_long" };
-
-  // Moodle accepts these characters unescaped where they have no meaning; gift-pegjs does not.
+/** Moodle accepts control characters unescaped where they have no meaning; gift-pegjs does not. */
+function escapeStrayCharacters(source) {
+  const [, stem, answers = "", tail] = source.match(PARTS_PATTERN);
   const isNumerical = /^\{\s*#/.test(answers);
-  const strictSource =
-    escapeCharacters(stem, ":=#~") +
-    escapeCharacters(answers, isNumerical ? "" : ":") +
-    escapeCharacters(tail, ":=#~");
-  const tagComment = comments.join(" ").slice(0, MAX_BLOCK_LENGTH);
+  return [
+    escapeCharacters(stem, ":=#~"),
+    isNumerical ? answers : escapeCharacters(answers, ":"),
+    escapeCharacters(tail, ":=#~"),
+  ].join("");
+}
+
+function parseSource(source, { comments, categoryTags }) {
+  if (source.length > MAX_BLOCK_LENGTH) {
+    return { prompt: source, reason: "prompt_too_long" };
+  }
   try {
-    const [question] = gift.parse(`${tagComment}\n${strictSource}`);
+    // Moodle exports a question's tags in the comments above it.
+    const [question] = gift.parse(
+      `${comments.join(" ")}\n${escapeStrayCharacters(source)}`,
+    );
     return {
       ...convertGiftQuestion(question),
       tags: [...categoryTags, ...(question.tags ?? [])],
-      ...(mediaReason && { reason: mediaReason }),
     };
   } catch (error) {
     if (!(error instanceof gift.SyntaxError)) throw error;
-    return { prompt, reason: "gift_syntax" };
+    return { prompt: source, reason: "gift_syntax" };
   }
+}
+
+function parseBlock(block) {
+  const source = block.lines.join("\n");
+  const hasMedia = MEDIA_PATTERN.test(source) && !source.includes("[plain]");
+  return {
+    lineNumber: block.lineNumber,
+    ...parseSource(source, block),
+    ...(hasMedia && { reason: "media" }),
+  };
 }
 
 /** @returns {import("./importRows.js").ImportRow[]} */
 export function parseGift(text) {
   const blocks = splitBlocks(text);
   if (blocks.length > MAX_QUESTION_COUNT) throw createTooManyQuestionsError();
-  return blocks.map((block) => ({
-    lineNumber: block.lineNumber,
-    ...parseBlock(block),
-  }));
+  return blocks.map(parseBlock);
 }

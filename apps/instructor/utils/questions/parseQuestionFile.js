@@ -8,9 +8,31 @@ import { parseAiken } from "./parseAiken.js";
 import { parseGift } from "./parseGift.js";
 import { parseQuestionCsv } from "./parseQuestionCsv.js";
 
+// The server's request limit. It also bounds the time that parsing blocks the UI.
+const MAX_FILE_MEGABYTES = 2;
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+
 const AIKEN_ANSWER_PATTERN = /^[ \t]*answer\s*:\s*[a-z]\b/im;
 // An answer block: a line that ends in "}", or "{" followed by an answer marker.
 const GIFT_ANSWER_PATTERN = /\}[^\S\n]*$|\{[=~#]/m;
+
+function readText(bytes) {
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new FileError({
+      code: "file_too_large",
+      message: `Question file size ${bytes.length} exceeds ${MAX_FILE_BYTES} bytes.`,
+      details: { maxMegabytes: MAX_FILE_MEGABYTES },
+    });
+  }
+  const text = decodeUtf8(bytes);
+  if (text.includes("\0")) {
+    throw new FileError({
+      code: "question_file_not_text",
+      message: "The file contains a NUL byte.",
+    });
+  }
+  return text.replace(/\r\n?/g, "\n");
+}
 
 /** Aiken and GIFT files both end in .txt, so their content decides. */
 function parseText(text, fileName) {
@@ -29,15 +51,7 @@ function parseText(text, fileName) {
  * the question rules; `unsupportedRows` could not be expressed as questions.
  */
 export function parseQuestionFile({ name, bytes }) {
-  const text = decodeUtf8(bytes).replace(/\r\n?/g, "\n");
-  if (text.includes("\0")) {
-    throw new FileError({
-      code: "question_file_not_text",
-      message: "The file contains a NUL byte.",
-    });
-  }
-
-  const { rows, ignoredColumns = [] } = parseText(text, name);
+  const { rows, ignoredColumns = [] } = parseText(readText(bytes), name);
   if (rows.length > MAX_QUESTION_COUNT) throw createTooManyQuestionsError();
   if (rows.length === 0)
     throw new FileError({
