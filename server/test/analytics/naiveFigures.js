@@ -54,8 +54,9 @@ function calculateRates({ sessions, standaloneRuns }, studentIndexes) {
   for (const studentIndex of studentIndexes) {
     for (const { records, runs } of sessions) {
       const record = records[studentIndex];
-      if (record && record.status !== "excused")
+      if (record && record.status !== "excused") {
         attendance.push(isAttended(record));
+      }
       runOutcomes.push(
         ...runs.map((run) => getRunOutcomes(run, record, studentIndex)),
       );

@@ -19,10 +19,11 @@ async function createFixture(
     timeZone,
   });
   await setPlan(app, owner, plan);
-  for (const startTime of startTimes)
+  for (const startTime of startTimes) {
     await createPastSession(app, classRecord, {
       startedAt: new Date(startTime),
     });
+  }
 
   const getAnalytics = (query, actor = owner) =>
     sendRequest(
