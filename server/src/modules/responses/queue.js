@@ -21,8 +21,9 @@ function evaluateSubmission({ submission, question, student }) {
     receivedAt: submission.receivedAt,
   });
   const parsedAnswer = parseAnswer(question, submission.answer);
-  if (!parsedAnswer)
+  if (!parsedAnswer) {
     return { refusal: refusal ?? createInvalidAnswerError(question) };
+  }
 
   const { answer, normalizedAnswer } = parsedAnswer;
   const response = {
@@ -74,8 +75,9 @@ async function storeSubmissions(transaction, submissions) {
     transaction,
     responses,
   );
-  if (insertedCount === submissions.length)
+  if (insertedCount === submissions.length) {
     return { outcomes: responses, answeredQuestions };
+  }
 
   const storedResponses = await repository.findStoredResponses(
     transaction,

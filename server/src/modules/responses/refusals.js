@@ -12,8 +12,9 @@ export function getRefusal({ question, student, receivedAt }) {
       `Class ${question.classId} is archived and read-only.`,
     );
   }
-  if (question.checkedInOnly && !student.isCheckedIn)
+  if (question.checkedInOnly && !student.isCheckedIn) {
     return createNotCheckedInError();
+  }
   if (startedAt === null) {
     return new ApiError(
       409,

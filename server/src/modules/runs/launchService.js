@@ -50,8 +50,9 @@ async function insertRunOnce(transaction, run) {
 
   if (await isAlreadyCreated()) return false;
   const sessionId = await resolveSessionId(transaction, run);
-  if (await repository.insertRun(transaction, { ...run, sessionId }))
+  if (await repository.insertRun(transaction, { ...run, sessionId })) {
     return true;
+  }
   if (await isAlreadyCreated()) return false;
   const liveRun = await repository.findLiveRun(transaction, run.classId);
   throw new ApiError(
