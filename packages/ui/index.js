@@ -51,6 +51,7 @@ export { default as Text } from "./components/Text";
 export { default as TextButton } from "./components/TextButton";
 export { default as TextField } from "./components/TextField";
 export { default as Touchable } from "./components/Touchable";
+export { default as VirtualList } from "./components/VirtualList";
 export { ATTENDANCE_STATUSES } from "./constants/attendanceStatuses";
 export { fontAssets } from "./constants/fontAssets";
 export { theme } from "./constants/theme";

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../constants/theme";
 import { useRefetchOnFocus } from "../hooks/useRefetchOnFocus";
@@ -7,6 +6,7 @@ import { hasQueryContent } from "../utils/hasQueryContent";
 import Divider from "./Divider";
 import QueryPlaceholder from "./QueryPlaceholder";
 import RefetchErrorNotice from "./RefetchErrorNotice";
+import VirtualList from "./VirtualList";
 
 const renderCardGap = () => <View style={styles.cardGap} />;
 const getItemId = (item) => item.id;
@@ -30,7 +30,7 @@ export default function QueryList({
   const data = hasContent ? items : [];
 
   return (
-    <FlashList
+    <VirtualList
       data={data}
       keyExtractor={getItemId}
       ItemSeparatorComponent={variant === "cards" ? renderCardGap : Divider}
@@ -53,21 +53,12 @@ export default function QueryList({
         ) : null
       }
       refreshControl={refreshControl}
-      // The default keeps the old first item in place, which hides an item added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    padding: theme.spacing.lg,
-    paddingBottom: theme.spacing.xxl + theme.spacing.sm,
-  },
   header: { gap: theme.spacing.md, marginBottom: theme.spacing.md },
   footer: { gap: theme.spacing.md, marginTop: theme.spacing.md },
   cardGap: { height: theme.spacing.md },
