@@ -1,4 +1,5 @@
 import { pressButton } from "./actions.js";
+import { confirmDialog, openClass } from "./classes.js";
 
 /** Cold-starts the instructor app and opens the live session. */
 export async function openLiveSession(openApp, staff) {
@@ -16,7 +17,7 @@ export async function openScanner(openApp, student) {
 
 /** Goes from the Classes tab to the sessions of Biology 101, which must not be live. */
 export async function openSessionList(page) {
-  await pressButton(page, /^Biology 101/);
+  await openClass(page);
   await pressButton(page, "Sessions", "radio");
 }
 
@@ -30,7 +31,7 @@ export async function openNewestResults(page) {
 
 export async function confirmEndSession(page) {
   await pressButton(page, "End session");
-  await pressButton(page.getByRole("alertdialog"), "End session");
+  await confirmDialog(page, "End session");
 }
 
 /** Marks a student from an attendance list. */

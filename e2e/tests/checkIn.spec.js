@@ -1,4 +1,3 @@
-import path from "node:path";
 import {
   createAccount,
   createOwnedClass,
@@ -14,6 +13,7 @@ import {
   pickFile,
   pressButton,
 } from "../support/actions.js";
+import { getRosterPath } from "../support/classes.js";
 import { expect, test } from "../support/fixtures.js";
 import { captureQr, scanQr } from "../support/qr.js";
 import {
@@ -23,11 +23,6 @@ import {
   openLiveSession,
   openScanner,
 } from "../support/sessions.js";
-
-const ROSTER_PATH = path.join(
-  import.meta.dirname,
-  "../../apps/instructor/test/fixtures/rosters/canvas_gradebook.csv",
-);
 
 async function openBothApps({ app, openApp }, settings = { mode: "in_class" }) {
   const { owner, student } = await createLiveSession(app, settings);
@@ -160,7 +155,11 @@ test("attendance runs from a roster import to the results through both apps", as
 
   await pressButton(instructorPage, /^Biology 101/);
   await pressButton(instructorPage, "Import roster");
-  await pickFile(instructorPage, "Choose file", ROSTER_PATH);
+  await pickFile(
+    instructorPage,
+    "Choose file",
+    getRosterPath("canvas_gradebook.csv"),
+  );
   await pressButton(instructorPage, "Import 5 students");
   await pressButton(instructorPage, "Start session");
 

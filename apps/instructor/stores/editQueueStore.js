@@ -60,7 +60,7 @@ export function unloadEditQueue() {
   );
 }
 
-export function isSameRecord(first, second) {
+function isSameRecord(first, second) {
   return (
     first.sessionId === second.sessionId && first.studentId === second.studentId
   );

@@ -5,7 +5,6 @@ import {
   stubServer,
 } from "../../../../dev/jest/screenTest";
 import App from "../../App";
-import DatePicker from "../../services/DatePicker";
 import {
   openLiveSession,
   pressControl,
@@ -71,7 +70,7 @@ test("the past session form shows start_in_future", async () => {
   stubSession({ isLive: false });
   stubServer.setResponse("listSessions", { items: [] });
   stubServer.setError("recordPastSession", 400, "start_in_future");
-  await renderApp(App, { services: { DatePicker } });
+  await renderApp(App, { services: { DatePicker: () => null } });
   await pressControl(/^Biology 101/);
   await pressControl("Sessions", "radio");
   await pressControl("Record a past session");
