@@ -103,6 +103,7 @@ test("feed", async ({ app, openApp }) => {
     "community-following-empty",
     "Follow other instructors",
   );
+  await pressButton(page, "Browse all posts");
   await pressButton(page, "Mathematics", "radio");
   await captureWithText(page, "community-empty", "Be the first to share");
   await pressButton(page, "All", "radio");
@@ -119,6 +120,15 @@ test("post", async ({ app, openApp }) => {
   await openPost(page);
   await pressButton(page, /^Like/, "checkbox");
   await captureWithText(page, "post", "2 likes");
+  await pressButton(page, "Clear");
+  await pressButton(page, /^Single choice/, "checkbox");
+  await pressButton(page, "Import to my bank");
+  await pressButton(page, "Select all");
+  await captureWithText(
+    page,
+    "post-partly-imported",
+    "4 of 4 selected to import",
+  );
 
   await pressButton(page, "2 comments", "radio");
   await captureWithText(page, "post-comments", "Thank you for sharing these.");

@@ -2,8 +2,9 @@ import { ApiError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
 import { deleteActivityPost, upsertPost } from "../community/postRepository.js";
 import { assertHasQuestions } from "./activityRules.js";
+import { getActivity } from "./queryService.js";
 import * as repository from "./repository.js";
-import { getActivity, lockOwnedActivity } from "./service.js";
+import { lockOwnedActivity } from "./service.js";
 
 /** Makes the locked `activity` public and creates or updates its post. Resolves with the post's `id`. */
 export async function saveActivityPost(

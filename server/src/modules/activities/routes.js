@@ -1,4 +1,9 @@
 import { publishActivity } from "./publishingService.js";
+import {
+  getActivity,
+  listActivities,
+  listClassActivities,
+} from "./queryService.js";
 import * as schemas from "./schemas.js";
 import * as service from "./service.js";
 
@@ -6,14 +11,14 @@ export default async function registerActivityRoutes(app) {
   const { context } = app;
 
   app.get("/activities", { schema: schemas.listActivities }, ({ accountId }) =>
-    service.listActivities(context, { accountId }),
+    listActivities(context, { accountId }),
   );
 
   app.get(
     "/classes/:classId/activities",
     { schema: schemas.listClassActivities },
     ({ accountId, params }) =>
-      service.listClassActivities(context, { ...params, accountId }),
+      listClassActivities(context, { ...params, accountId }),
   );
 
   app.post(
@@ -28,8 +33,7 @@ export default async function registerActivityRoutes(app) {
   app.get(
     "/activities/:activityId",
     { schema: schemas.getActivity },
-    ({ accountId, params }) =>
-      service.getActivity(context, { ...params, accountId }),
+    ({ accountId, params }) => getActivity(context, { ...params, accountId }),
   );
 
   app.put(

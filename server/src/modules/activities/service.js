@@ -1,78 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
-import {
-  deleteActivityPost,
-  findVisiblePost,
-} from "../community/postRepository.js";
-import { isPostOutdated, normalizeActivity } from "./activityRules.js";
+import { deleteActivityPost } from "../community/postRepository.js";
+import { normalizeActivity } from "./activityRules.js";
+import { getActivity } from "./queryService.js";
 import * as repository from "./repository.js";
-
-export async function listActivities({ database, clock }, { accountId }) {
-  return {
-    items: await repository.findOwnedActivities(database, {
-      ownerId: accountId,
-      now: clock.now(),
-    }),
-  };
-}
-
-export async function listClassActivities(
-  { database, clock },
-  { accountId, classId },
-) {
-  const { role } = await authorizeClass(database, {
-    accountId,
-    classId,
-    permission: "read",
-  });
-  return {
-    items: await repository.findClassActivities(database, {
-      classId,
-      includesDrafts: role === "owner",
-      now: clock.now(),
-    }),
-  };
-}
-
-async function authorizeActivityRead(database, { accountId, activity }) {
-  if (activity?.ownerId === accountId) return { role: "owner" };
-  if (!activity?.publishedAt) throw createNotFoundError();
-  return authorizeClass(database, {
-    accountId,
-    classId: activity.classId,
-    permission: "read",
-  });
-}
-
-export async function getActivity(
-  { database, clock },
-  { accountId, activityId },
-) {
-  const activity = await repository.findActivity(database, {
-    activityId,
-    now: clock.now(),
-  });
-  const { role } = await authorizeActivityRead(database, {
-    accountId,
-    activity,
-  });
-  const [questions, post] = await Promise.all([
-    repository.findActivityQuestions(database, activityId),
-    activity.postId &&
-      findVisiblePost(database, {
-        viewerId: accountId,
-        postId: activity.postId,
-      }),
-  ]);
-  return {
-    ...activity,
-    role,
-    questions,
-    isPostOutdated:
-      Boolean(post) && isPostOutdated(post, { ...activity, questions }),
-  };
-}
 
 /** Locks and resolves with the activity; throws 404 unless `accountId` owns it. */
 export async function lockOwnedActivity(

@@ -1,6 +1,7 @@
 import keyBy from "lodash-es/keyBy.js";
 import { ApiError } from "../../lib/errors.js";
-import { getActivity, insertDraft } from "../activities/service.js";
+import { getActivity } from "../activities/queryService.js";
+import { insertDraft } from "../activities/service.js";
 import {
   findQuestionsBySource,
   insertQuestions,
