@@ -1,10 +1,11 @@
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
+import * as accountRepository from "../account/repository.js";
 import * as repository from "./repository.js";
 
-/** Throws 404 when the account was deleted after the request was authenticated. */
+/** Serializes the account's class creations and joins. Throws 404 when it was deleted meanwhile. */
 export async function lockAccount(transaction, accountId) {
-  const account = await repository.lockAccount(transaction, accountId);
+  const account = await accountRepository.lockAccount(transaction, accountId);
   if (!account) throw createNotFoundError();
   return account;
 }

@@ -43,14 +43,6 @@ export function findClassSummary(database, { accountId, classId }) {
   ]);
 }
 
-/** Serializes the writes that count against the account's class limit, and blocks its deletion. */
-export function lockAccount(transaction, accountId) {
-  return transaction.queryRow(
-    "SELECT id, plan, plan_expires_at, display_name, email FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
-    [accountId],
-  );
-}
-
 export async function countActiveClasses(database, ownerId) {
   const { count } = await database.queryRow(
     "SELECT count(*) FROM classes WHERE owner_id = $1 AND NOT archived AND deleted_at IS NULL",
