@@ -1,5 +1,4 @@
-import { Card, Notice, Text, theme } from "@rostrum/ui";
-import { FlashList } from "@shopify/flash-list";
+import { Card, Notice, Text, theme, VirtualList } from "@rostrum/ui";
 import truncate from "lodash/truncate";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,7 +46,7 @@ export default function ImportPreviewList({ preview }) {
   const [group, setGroup] = useState(getInitialGroup(preview));
 
   return (
-    <FlashList
+    <VirtualList
       data={preview[group]}
       keyExtractor={(row) => String(row.lineNumber)}
       renderItem={({ item }) => (
@@ -72,14 +71,11 @@ export default function ImportPreviewList({ preview }) {
         </View>
       }
       ListEmptyComponent={<Notice message={t(`import.emptyGroup.${group}`)} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: theme.spacing.lg },
   item: { gap: theme.spacing.md, paddingBottom: theme.spacing.md },
   skippedRow: { gap: theme.spacing.xs },
 });

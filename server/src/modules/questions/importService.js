@@ -1,3 +1,4 @@
+import { lockAccount } from "../account/repository.js";
 import { classifyImportRows } from "./importRules.js";
 import { normalizeQuestion } from "./questionRules.js";
 import * as repository from "./repository.js";
@@ -21,7 +22,8 @@ export function previewQuestionImport({ database }, { accountId, rows }) {
 /** Safe to retry: the rows that a previous request stored are duplicates. */
 export function commitQuestionImport({ database, clock }, { accountId, rows }) {
   return database.runTransaction(async (transaction) => {
-    await repository.lockQuestionBank(transaction, accountId);
+    // Serializes concurrent imports into one bank.
+    await lockAccount(transaction, accountId);
     const result = await classifyAgainstBank(transaction, { accountId, rows });
     await repository.insertQuestions(transaction, {
       ownerId: accountId,

@@ -167,11 +167,3 @@ export function deleteQuestion(database, { ownerId, questionId }) {
     [ownerId, questionId],
   );
 }
-
-/** Serializes the imports into one bank until the transaction ends. */
-export function lockQuestionBank(transaction, ownerId) {
-  return transaction.execute(
-    "SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
-    [ownerId],
-  );
-}
