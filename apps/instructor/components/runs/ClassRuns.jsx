@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button, ButtonRow } from "@rostrum/ui";
-import ChartColumn from "lucide-react-native/icons/chart-column";
-import Zap from "lucide-react-native/icons/zap";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useClass } from "../../hooks/classes/useClasses";
@@ -24,14 +22,14 @@ export default function ClassRuns({ classId }) {
         {!isArchived && !hasLiveRun && (
           <Button
             variant="secondary"
-            icon={Zap}
+
             label={t("launch.shortLabel")}
             onPress={() => sheetRef.current.open()}
           />
         )}
         <Button
           variant="secondary"
-          icon={ChartColumn}
+
           label={t("history.title")}
           onPress={() => navigation.navigate("RunHistory", { classId })}
         />

@@ -2,10 +2,12 @@ import { useSubscriptions } from "@rostrum/api";
 import { useRunEvents } from "@rostrum/api/hooks/useRunEvents";
 import { listRuns } from "@rostrum/api/resources/runs";
 import { useRefetchOnFocus } from "@rostrum/ui";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { usePagedQuery } from "../library/usePagedQuery";
 import { getRunListKey } from "./runKeys";
 
 const MAX_PAGE_SIZE = 100;
+const HISTORY_PAGE_SIZE = 15;
 
 /** The newest runs of a class that match `filters`, kept in step with other staff phones. */
 export function useRuns(classId, filters) {
@@ -30,12 +32,10 @@ export function useLiveRun(classId) {
 }
 
 export function useRunHistory(classId, activityId) {
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: getRunListKey(classId, "history", { activityId }),
-    queryFn: ({ pageParam }) =>
-      listRuns(classId, { activityId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    loadPage: (cursor) =>
+      listRuns(classId, { activityId, cursor, limit: HISTORY_PAGE_SIZE }),
+    isPersisted: true,
   });
 }

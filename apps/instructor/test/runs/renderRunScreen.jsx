@@ -11,7 +11,6 @@ import {
 import { renderApp } from "../../../../dev/jest/screenTest";
 import { locales } from "../../locales";
 import { runScreens } from "../../navigation/screens/runScreens";
-import DatePicker from "../../services/DatePicker";
 
 initializeTranslations(locales);
 
@@ -30,7 +29,7 @@ export function renderRunScreen(routeName, params) {
     );
   }
 
-  return renderApp(TestApp, { services: { DatePicker } });
+  return renderApp(TestApp, { services: { DatePicker: () => null } });
 }
 
 /** An open question, as staff receive it. */

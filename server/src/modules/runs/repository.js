@@ -41,21 +41,30 @@ export function findLiveRun(database, classId) {
   );
 }
 
-/** Newest first. `cursor` is the ID of the last run of the previous page. */
+/** Newest first. `after` identifies the last run of the previous page. */
 export function findClassRuns(
   database,
-  { classId, sessionId, activityId, state, cursor, limit },
+  { classId, sessionId, activityId, state, after, rowLimit },
 ) {
   return database.queryRows(
-    `${SELECT_RUN}
+    `SELECT run.*, run.started_at AS sort_value
+     FROM (${SELECT_RUN}) run
      WHERE run.class_id = $1
        AND ($2::uuid IS NULL OR run.session_id = $2)
        AND ($3::uuid IS NULL OR run.activity_id = $3)
        AND ($4::text IS NULL OR (run.ended_at IS NULL) = ($4 = 'open'))
-       AND ($5::uuid IS NULL OR (run.started_at, run.id) < (SELECT started_at, id FROM runs WHERE id = $5 AND class_id = $1))
+       AND ($5::uuid IS NULL OR (run.started_at, run.id) < ($6, $5))
      ORDER BY run.started_at DESC, run.id DESC
-     LIMIT $6`,
-    [classId, sessionId, activityId, state, cursor, limit],
+     LIMIT $7`,
+    [
+      classId,
+      sessionId,
+      activityId,
+      state,
+      after?.id,
+      after && new Date(after.sortValue),
+      rowLimit,
+    ],
   );
 }
 

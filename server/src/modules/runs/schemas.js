@@ -1,3 +1,4 @@
+import { definePage, definePageQuery } from "../../lib/pagination.js";
 import {
   booleanSchema,
   classParamsSchema,
@@ -109,22 +110,12 @@ export const listRuns = {
   summary: "List the runs of a class, newest first",
   tags,
   params: classParamsSchema,
-  querystring: defineObject(
-    {},
-    {
-      sessionId: uuidSchema,
-      activityId: uuidSchema,
-      state: defineEnum(["open", "ended"]),
-      cursor: uuidSchema,
-      limit: { type: "integer", minimum: 1, maximum: 100, default: 15 },
-    },
-  ),
-  response: {
-    200: defineObject(
-      { items: defineArray(runSummarySchema) },
-      { nextCursor: uuidSchema },
-    ),
-  },
+  querystring: definePageQuery({
+    sessionId: uuidSchema,
+    activityId: uuidSchema,
+    state: defineEnum(["open", "ended"]),
+  }),
+  response: { 200: definePage(runSummarySchema) },
 };
 
 export const getRun = defineRunOperation(

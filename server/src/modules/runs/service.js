@@ -1,4 +1,5 @@
 import keyBy from "lodash-es/keyBy.js";
+import { loadPage } from "../../lib/pagination.js";
 import { authorizeClass } from "../access/service.js";
 import {
   assertPacing,
@@ -51,15 +52,14 @@ export async function getRun({ database, clock }, { accountId, runId }) {
 
 export async function listRuns(
   { database },
-  { accountId, classId, limit, ...filters },
+  { accountId, classId, cursor, limit, ...filters },
 ) {
   await authorizeClass(database, { accountId, classId, permission: "read" });
-  const rows = await repository.findClassRuns(database, {
-    ...filters,
-    classId,
-    limit: limit + 1,
-  });
-  const runs = rows.slice(0, limit);
+  const { items: runs, nextCursor } = await loadPage(
+    { cursor, limit },
+    (page) =>
+      repository.findClassRuns(database, { ...filters, ...page, classId }),
+  );
   const endedRunIds = runs
     .filter((run) => run.endedAt !== null && !run.anonymous)
     .map((run) => run.id);
@@ -73,7 +73,7 @@ export async function listRuns(
       respondentCount: summariesByRunId[run.id]?.respondentCount ?? null,
       averageScore: summariesByRunId[run.id]?.averageScore ?? null,
     })),
-    ...(rows.length > limit && { nextCursor: runs.at(-1).id }),
+    nextCursor,
   };
 }
 
