@@ -1,6 +1,7 @@
 export { clearAccountStorage, getAccountStorageKey } from "./accountStorage";
 export { monitorConnectivity } from "./connectivity";
 export { useGeneratedId } from "./hooks/useGeneratedId";
+export { useIdempotentCreate } from "./hooks/useIdempotentCreate";
 export * from "./hooks/useRealtime";
 export { useServerTime } from "./hooks/useServerTime";
 export { ApiError, setAuthToken, setErrorHandler, setServerUrl } from "./http";

@@ -42,10 +42,11 @@ export function updateQuestion(questionId, body) {
 
 /**
  * @param {string} questionId
+ * @param {RequestBody<"duplicateQuestion">} body
  * @returns {Promise<ResponseBody<"duplicateQuestion">>}
  */
-export function duplicateQuestion(questionId) {
-  return http.post(`/questions/${questionId}/duplicate`);
+export function duplicateQuestion(questionId, body) {
+  return http.post(`/questions/${questionId}/duplicate`, body);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { useIdempotentCreate } from "@rostrum/api";
 import * as postsApi from "@rostrum/api/resources/posts";
 import { showErrorToast } from "@rostrum/ui";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
@@ -62,7 +63,9 @@ export function useImportPost(postId) {
 }
 
 export function useCreateActivityFromPost(postId) {
-  return useActivityMutation((classId) =>
-    postsApi.createActivityFromPost(postId, { classId }),
+  return useActivityMutation(
+    useIdempotentCreate((classId, id) =>
+      postsApi.createActivityFromPost(postId, { id, classId }),
+    ),
   );
 }

@@ -1,3 +1,4 @@
+import { useIdempotentCreate } from "@rostrum/api";
 import * as activitiesApi from "@rostrum/api/resources/activities";
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useLibraryMutation } from "./useLibraryMutation";
@@ -51,8 +52,10 @@ export function usePublishActivity(activityId) {
 }
 
 export function useDuplicateActivity(activityId) {
-  return useActivityMutation((body) =>
-    activitiesApi.duplicateActivity(activityId, body),
+  return useActivityMutation(
+    useIdempotentCreate((body, id) =>
+      activitiesApi.duplicateActivity(activityId, { ...body, id }),
+    ),
   );
 }
 

@@ -1,3 +1,4 @@
+import { useIdempotentCreate } from "@rostrum/api";
 import * as questionsApi from "@rostrum/api/resources/questions";
 import { confirmAction, showErrorToast, showToast } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,11 @@ import { useLibraryMutation } from "./useLibraryMutation";
 /** The actions of a question's menu. Each one reports its outcome in a toast. */
 export function useQuestionActions() {
   const { t } = useTranslation("questions");
-  const duplication = useLibraryMutation(questionsApi.duplicateQuestion);
+  const duplication = useLibraryMutation(
+    useIdempotentCreate((questionId, id) =>
+      questionsApi.duplicateQuestion(questionId, { id }),
+    ),
+  );
   const deletion = useLibraryMutation(questionsApi.deleteQuestion);
 
   function getDeletionMessage(activities) {
