@@ -8,7 +8,7 @@ const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
 // These rules check keyboard scrolling and the markup that react-native-web gives a Modal; phones have neither.
 const BROWSER_ONLY_RULES = ["scrollable-region-focusable", "aria-dialog-name"];
 
-export async function expectNoSeriousViolations(page, name) {
+async function expectNoSeriousViolations(page, name) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })

@@ -1,13 +1,11 @@
 export { default as Avatar } from "./components/Avatar";
 export { default as Badge } from "./components/Badge";
 export { default as BarsMotif } from "./components/BarsMotif";
-export { default as BrandMark } from "./components/BrandMark";
 export { default as Button } from "./components/Button";
 export { default as ButtonRow } from "./components/ButtonRow";
 export { default as Card } from "./components/Card";
 export { default as Chip } from "./components/Chip";
 export { default as ChipGroup } from "./components/ChipGroup";
-export { default as ChoiceLetter } from "./components/ChoiceLetter";
 export { default as CountdownRing } from "./components/CountdownRing";
 export { default as Divider } from "./components/Divider";
 export { default as EmailField } from "./components/EmailField";

@@ -22,10 +22,6 @@ const CONNECTION_ERROR_MESSAGES = [
   "timeout exceeded when trying to connect",
 ];
 
-export function isUniqueViolation(error, constraintName) {
-  return error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
-}
-
 /** True when a write collided with a row that another request inserted or deleted. */
 export function isWriteConflict(error) {
   return (
