@@ -1,7 +1,11 @@
+import { setTimeout } from "node:timers/promises";
 import groupBy from "lodash-es/groupBy.js";
 import { createBatchQueue } from "../../lib/batchQueue.js";
 import { getSessionRooms } from "../sessions/events.js";
 import { findCheckedInCounts } from "../sessions/liveStateRepository.js";
+
+// Each emission costs a count query, and a screen shows no more than 10 updates a second.
+const MIN_EMIT_INTERVAL_MS = 100;
 
 function toEventRecord({ target, status, method, checkedInAt }) {
   return {
@@ -51,6 +55,7 @@ export function createCheckInEmitter(context) {
     } catch (error) {
       context.log.error({ err: error }, "Emitting checkin failed");
     }
+    await setTimeout(MIN_EMIT_INTERVAL_MS);
     return checkIns;
   });
   let lastEmission;
