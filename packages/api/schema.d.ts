@@ -5947,7 +5947,7 @@ export interface operations {
                      * @description The ID of a new student; defaults to the request's ID, then its email.
                      */
                     externalId?: string;
-                };
+                } | null;
             };
         };
         responses: {
@@ -6051,7 +6051,7 @@ export interface operations {
                             initials: string | null;
                             canUndoLink: boolean;
                             attendedCount: number;
-                            countedCount: number;
+                            recordCount: number;
                             attendanceRate: number | null;
                             liveSession: {
                                 /** Format: uuid */
@@ -6117,7 +6117,7 @@ export interface operations {
                         initials: string | null;
                         canUndoLink: boolean;
                         attendedCount: number;
-                        countedCount: number;
+                        recordCount: number;
                         attendanceRate: number | null;
                         liveSession: {
                             /** Format: uuid */
@@ -9814,7 +9814,7 @@ export interface operations {
                             /** Format: date-time */
                             endedAt: string | null;
                             attendedCount: number;
-                            expectedCount: number;
+                            recordCount: number;
                             attendanceRate: number | null;
                         }[];
                     };
@@ -10427,7 +10427,7 @@ export interface operations {
                 "application/json": {
                     /** Format: uuid */
                     id?: string;
-                };
+                } | null;
             };
         };
         responses: {

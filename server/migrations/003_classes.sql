@@ -38,6 +38,8 @@ CREATE TABLE students (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
   external_id text COLLATE "und-x-icu" NOT NULL,
+  -- Per student, because one roster can mix Canvas user IDs with IDs that students typed.
+  has_canvas_id boolean NOT NULL DEFAULT false,
   name text COLLATE "und-x-icu" NOT NULL,
   email text,
   username text,
@@ -46,6 +48,9 @@ CREATE TABLE students (
   account_id uuid REFERENCES accounts ON DELETE SET NULL,
   linked_at timestamptz,
   enrolled_at timestamptz NOT NULL,
+  -- The start and end of the latest removal.
+  removed_at timestamptz,
+  restored_at timestamptz,
   UNIQUE (account_id, class_id)
 );
 CREATE INDEX ON students (email, class_id) WHERE email IS NOT NULL;

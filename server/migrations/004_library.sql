@@ -29,6 +29,8 @@ CREATE TABLE activities (
   checked_in_only boolean NOT NULL DEFAULT false,
   visibility text NOT NULL DEFAULT 'class' CHECK (visibility IN ('private', 'class', 'public')),
   category text,
+  -- Set when an operator removed the activity's post, which cannot be published again.
+  is_moderated boolean NOT NULL DEFAULT false,
   -- NULL for a draft. The states `live` and `closed` derive from the activity's runs.
   published_at timestamptz,
   created_at timestamptz NOT NULL

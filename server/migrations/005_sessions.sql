@@ -32,6 +32,8 @@ CREATE TABLE attendance_records (
   -- The method of the check-in that a manual mark overrides; clearing the mark restores it.
   overridden_method text CHECK (overridden_method IN ('qr', 'code')),
   checked_in_at timestamptz,
+  -- Set when the student checked in while pending; they could not answer questions before this time.
+  approved_at timestamptz,
   installation_id text,
   note text,
   PRIMARY KEY (session_id, student_id),

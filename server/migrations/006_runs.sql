@@ -55,9 +55,11 @@ CREATE INDEX ON run_questions (question_id);
 CREATE TABLE question_timers (
   run_question_id uuid NOT NULL REFERENCES run_questions ON DELETE CASCADE,
   student_id uuid NOT NULL REFERENCES students ON DELETE CASCADE,
+  account_id uuid REFERENCES accounts ON DELETE SET NULL,
   started_at timestamptz NOT NULL,
   PRIMARY KEY (run_question_id, student_id)
 );
+CREATE INDEX ON question_timers (account_id);
 CREATE INDEX ON question_timers (student_id);
 
 CREATE TABLE responses (

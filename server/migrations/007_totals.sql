@@ -129,7 +129,7 @@ BEGIN
       GROUP BY student_id
     ) answers
     FULL JOIN (
-      SELECT student_id, COALESCE(checked_in_at, '-infinity') AS checked_in_at
+      SELECT student_id, GREATEST(checked_in_at, approved_at, '-infinity') AS checked_in_at
       FROM attendance_records
       WHERE session_id = runs.session_id
         AND status IN ('present', 'late')

@@ -18,7 +18,7 @@ CREATE INDEX ON displays (class_id);
 CREATE INDEX ON displays (session_id);
 CREATE INDEX ON displays (run_id);
 
--- A trigger covers every way to end a session or run, and reopening a session revives no token.
+-- A trigger covers every way to end a session or run, and reopening a session revalidates no token.
 CREATE FUNCTION expire_displays() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE displays SET expires_at = '-infinity' WHERE session_id = NEW.id OR run_id = NEW.id;

@@ -6,7 +6,7 @@ import Fastify, { LogController } from "fastify";
 import { getLoggerOptions, logResponse } from "./lib/logger.js";
 import authentication from "./plugins/authentication.js";
 import database from "./plugins/database.js";
-import displayPage from "./plugins/displayPage.js";
+import pages from "./plugins/pages.js";
 import errors from "./plugins/errors.js";
 import openApi from "./plugins/openApi.js";
 import rateLimit from "./plugins/rateLimit.js";
@@ -60,7 +60,7 @@ export async function buildApp({ config, clock, mailer, receiptVerifier }) {
   await app.register(database);
   await app.register(scheduler);
   await app.register(openApi);
-  await app.register(displayPage);
+  await app.register(pages);
   await app.register(registerApi, { prefix: "/api/v1" });
   return app;
 }

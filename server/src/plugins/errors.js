@@ -49,8 +49,9 @@ export default fastifyPlugin(
   async (app) => {
     app.setErrorHandler((error, request, reply) => {
       const { statusCode, code, message, details } = toApiError(error, request);
-      if (statusCode >= 500)
+      if (statusCode >= 500) {
         request.log.error({ err: error, req: request }, "Request failed");
+      }
       return reply.code(statusCode).send({ code, message, details });
     });
 

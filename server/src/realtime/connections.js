@@ -2,6 +2,9 @@ import { ApiError, createNotFoundError } from "../lib/errors.js";
 import { isUuid } from "../lib/formats.js";
 import { getAccountRoom, getRoom, getTokenRoom } from "./rooms.js";
 
+// An app sends one message per class when it connects.
+const MAX_PENDING_MESSAGES = 2000;
+
 /**
  * Authenticates sockets by `auth.authToken` and serves their `subscribe` and `unsubscribe` messages.
  * Both carry `{ resourceType, resourceId }` and are acknowledged with `{ ok, code? }`.
@@ -60,10 +63,16 @@ export function acceptConnections(io, { context, authorizersByResourceType }) {
       getTokenRoom(socket.data.tokenHash),
     ]);
 
-    // Messages run in order, so `unsubscribe` cannot overtake the `subscribe` before it.
+    // Messages run in order, so `unsubscribe` cannot run before an earlier `subscribe`.
     let previousResult = Promise.resolve();
+    let pendingCount = 0;
     const createListener =
       (applySubscription) => async (message, acknowledge) => {
+        if (pendingCount >= MAX_PENDING_MESSAGES) {
+          socket.disconnect(true);
+          return;
+        }
+        pendingCount += 1;
         previousResult = previousResult
           .then(() => applySubscription(socket, parseSubscription(message)))
           .then(
@@ -71,9 +80,14 @@ export function acceptConnections(io, { context, authorizersByResourceType }) {
             (error) => ({ ok: false, code: getErrorCode(error) }),
           );
         const result = await previousResult;
+        pendingCount -= 1;
         if (typeof acknowledge === "function") acknowledge(result);
       };
 
+    // The apps send this to detect a half-open connection.
+    socket.on("ping", (acknowledge) => {
+      if (typeof acknowledge === "function") acknowledge();
+    });
     socket.on("subscribe", createListener(joinRoom));
     socket.on("unsubscribe", createListener(leaveRoom));
   });

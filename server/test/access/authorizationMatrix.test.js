@@ -54,8 +54,9 @@ test("authorization matrix", async (t) => {
 
         for (const [index, role] of operation.roles.entries()) {
           // A successful write changes the scenario.
-          if (index > 0 && operation.method !== "GET")
+          if (index > 0 && operation.method !== "GET") {
             sendAs = await prepareOperation(app, operation);
+          }
           const { statusCode, body } = await sendAs(role);
           assert.ok(
             statusCode < 300,

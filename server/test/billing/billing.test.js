@@ -211,3 +211,12 @@ test("largestClassSize counts the enrolled students of one class", async (t) => 
 
   assert.equal(largestClassSize, 2);
 });
+
+test("a receipt does not lower a plan that an operator set", async (t) => {
+  const { app } = await createTestApp(t, { receiptVerifier });
+  const account = await createAccount(app, { plan: "professor" });
+
+  await postReceipt(app, account, { plan: "instructor" });
+
+  assert.equal(await getPlanId(app, account), "professor");
+});

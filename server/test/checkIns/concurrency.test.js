@@ -14,15 +14,7 @@ import {
   postCheckIn,
 } from "../support/sessionFactories.js";
 import { createTestApp } from "../support/testApp.js";
-import { waitUntil } from "../support/waitUntil.js";
-
-function waitForBlockedStatement(database) {
-  return waitUntil(() =>
-    database.execute(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    ),
-  );
-}
+import { waitForBlockedStatement } from "../support/waitUntil.js";
 
 /** Commits `runWrite` only once a statement of `sendRequests` is waiting for its locks, and resolves with the responses. */
 async function sendDuringWrite(

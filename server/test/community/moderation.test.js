@@ -6,7 +6,7 @@ import { test } from "node:test";
 import { promisify } from "node:util";
 import { createCommunityFixture } from "../support/communityFixture.js";
 import { createComment } from "../support/libraryFactories.js";
-import { requestJson } from "../support/requests.js";
+import { assertError, requestJson, sendRequest } from "../support/requests.js";
 
 const SCRIPT_PATH = path.join(import.meta.dirname, "../../scripts/moderate.js");
 
@@ -82,4 +82,16 @@ test("moderate remove exits with status 1 for an unknown ID", async (t) => {
     code: 1,
     stderr: /No post or comment has ID/,
   });
+});
+
+test("a post that an operator removed cannot be published again", async (t) => {
+  const { app, author, post } = await createCommunityFixture(t);
+  await runScript(app, "remove", post.id);
+
+  const response = await sendRequest(app, author, "POST /community/posts", {
+    activityId: post.activityId,
+    category: "biology",
+  });
+
+  assertError(response, 403, "activity_moderated");
 });

@@ -55,12 +55,16 @@ for (const [layout, expectedLines] of Object.entries(
   });
 }
 
-for (const [externalIdType, expectedIds] of [
-  ["canvas", ["0041872", ""]],
-  ["email", ["", ""]],
+for (const [externalIdType, student, expectedIds] of [
+  ["canvas", { hasCanvasId: true }, ["0041872", ""]],
+  ["email", { externalId: "amara@example.edu" }, ["", ""]],
 ]) {
   test(`layout canvas fills ID and SIS User ID for ID type ${externalIdType}`, async (t) => {
-    const { exportRows } = await createGradebookFixture(t, { externalIdType });
+    const { exportRows } = await createGradebookFixture(
+      t,
+      { externalIdType },
+      student,
+    );
 
     const [, row] = await exportRows("layout=canvas");
 

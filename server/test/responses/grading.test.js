@@ -7,6 +7,7 @@ for (const [answer, acceptedAnswer, isMatchExpected] of [
   ["golgi \t apparatus", "Golgi apparatus", true],
   ["cafe\u0301", "caf\u00e9", true],
   ["STRASSE", "Straße", true],
+  ["Ohm’s law", "Ohm's law", true],
   ["-5", "5", false],
   ["C++", "C", false],
   ["3.14", "314", false],

@@ -64,8 +64,9 @@ test("logs at level trace contain no password, token, code or URL signature", as
     );
     const exchangedText =
       JSON.stringify({ authToken, request }) + response.body;
-    for (const [, secret] of exchangedText.matchAll(SECRET_FIELD_PATTERN))
+    for (const [, secret] of exchangedText.matchAll(SECRET_FIELD_PATTERN)) {
       secrets.add(secret);
+    }
   }
   await server.stop();
 

@@ -95,7 +95,7 @@ test("a live run cannot join an ended session", async (t) => {
 
   assertError(
     await sendLaunch(app, owner, activity, { sessionId: session.id }),
-    409,
+    410,
     "session_ended",
   );
 });

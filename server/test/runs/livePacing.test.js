@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { QUESTION_BODY } from "../support/libraryFactories.js";
 import { assertError } from "../support/requests.js";
 import { createLiveRun } from "../support/runFactories.js";
+import { startSession } from "../support/sessionFactories.js";
 import { createTestApp } from "../support/testApp.js";
 
 const TWO_QUESTIONS = { questions: [QUESTION_BODY, QUESTION_BODY] };
@@ -180,4 +181,13 @@ test("a revealed question cannot be asked again", async (t) => {
     409,
     "question_revealed",
   );
+});
+
+test("a live run without a session joins the session that starts next", async (t) => {
+  const { app } = await createTestApp(t);
+  const { owner, classRecord, client } = await createLiveRun(app);
+
+  const session = await startSession(app, owner, classRecord);
+
+  assert.equal((await client.getRun()).sessionId, session.id);
 });

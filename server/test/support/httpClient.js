@@ -77,8 +77,9 @@ export async function sendBurst(
   const entries = items.entries();
   await Promise.all(
     times(concurrency, async () => {
-      for (const [index, item] of entries)
+      for (const [index, item] of entries) {
         results[index] = await sendItem(item, index);
+      }
     }),
   );
   return results;

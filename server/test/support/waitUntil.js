@@ -12,3 +12,11 @@ export async function waitUntil(getValue) {
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
 }
+
+export function waitForBlockedStatement(database) {
+  return waitUntil(() =>
+    database.execute(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    ),
+  );
+}

@@ -16,6 +16,14 @@ const PERMISSIONS = {
   subscribe: { roles: ["owner", "assistant", "student"], allowsArchived: true },
 };
 
+export function createClassArchivedError(classId) {
+  return new ApiError(
+    409,
+    "class_archived",
+    `Class ${classId} is archived and read-only.`,
+  );
+}
+
 /**
  * Decides every access to a class. Resolves with the class, the caller's `role` and `studentId`,
  * and the owner's `plan` and `planExpiresAt`. `lock` locks the class row in a transaction.
@@ -48,11 +56,7 @@ export async function authorizeClass(
   }
   if (!role) throw createNotFoundError();
   if (classRecord.archived && !allowsArchived) {
-    throw new ApiError(
-      409,
-      "class_archived",
-      `Class ${classId} is archived and read-only.`,
-    );
+    throw createClassArchivedError(classId);
   }
   return { ...classRecord, role };
 }

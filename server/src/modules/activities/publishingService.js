@@ -12,6 +12,13 @@ export async function saveActivityPost(
   { activity, category, now },
 ) {
   assertHasQuestions(activity);
+  if (activity.isModerated) {
+    throw new ApiError(
+      403,
+      "activity_moderated",
+      `An operator removed the post of activity ${activity.id}.`,
+    );
+  }
   await repository.markActivityPublic(transaction, {
     activityId: activity.id,
     category,

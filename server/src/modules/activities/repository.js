@@ -3,7 +3,8 @@ const SELECT_ACTIVITIES = `
   SELECT activity.id, activity.owner_id, activity.kind, activity.title, activity.seconds_per_question,
          activity.checked_in_only, activity.category, activity.published_at, activity.created_at,
          class.id AS class_id, class.name AS class_name, class.archived IS TRUE AS class_archived,
-         post.id AS post_id, totals.run_count,
+         CASE WHEN class.id IS NULL THEN activity.class_id END AS deleted_class_id,
+         activity.is_moderated, post.id AS post_id, totals.run_count,
          CASE
            WHEN activity.visibility = 'class' AND class.id IS NULL THEN 'private'
            ELSE activity.visibility
@@ -162,5 +163,12 @@ export function deleteActivity(database, { ownerId, activityId }) {
   return database.execute(
     "DELETE FROM activities WHERE owner_id = $1 AND id = $2",
     [ownerId, activityId],
+  );
+}
+
+export function markActivityModerated(transaction, activityId) {
+  return transaction.execute(
+    "UPDATE activities SET is_moderated = true WHERE id = $1",
+    [activityId],
   );
 }

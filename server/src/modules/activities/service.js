@@ -84,6 +84,13 @@ export async function createActivity(context, { accountId, ...fields }) {
   return getActivity(context, { accountId, activityId });
 }
 
+/** An activity of a class in cloud backup reads as unassigned; saving it unassigned must not detach it. */
+function keepDeletedClass(activity, { deletedClassId }) {
+  if (activity.classId !== null || deletedClassId === null) return activity;
+  const visibility = activity.visibility === "public" ? "public" : "class";
+  return { ...activity, classId: deletedClassId, visibility };
+}
+
 export async function updateActivity(
   context,
   { accountId, activityId, questionIds, ...fields },
@@ -109,7 +116,7 @@ export async function updateActivity(
     }
 
     await repository.updateActivity(transaction, {
-      ...activity,
+      ...keepDeletedClass(activity, stored),
       id: activityId,
       // The new class sees the activity only after the owner publishes it there.
       publishedAt: changesClass ? null : stored.publishedAt,

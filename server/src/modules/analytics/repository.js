@@ -1,14 +1,4 @@
-// The gradebook selects the same aggregates, so an export cannot differ from the screen.
-export const ATTENDANCE_AGGREGATES = `
-  count(*) AS record_count,
-  count(*) FILTER (WHERE is_attended) AS attended_count,
-  get_percent(count(*) FILTER (WHERE is_attended), count(*)) AS attendance_rate`;
-
-export const RUN_AGGREGATES = `
-  COALESCE(sum(offered_count), 0) AS offered_count,
-  COALESCE(sum(answered_count), 0) AS answered_count,
-  get_percent(sum(answered_count), sum(offered_count)) AS participation_rate,
-  avg(score) AS average_score`;
+import { ATTENDANCE_AGGREGATES, RUN_AGGREGATES } from "./aggregates.js";
 
 // NOT IN is always one hash lookup per row; a join can become a nested loop under stale statistics.
 const IS_STUDENT_IN_SCOPE = `
@@ -16,13 +6,6 @@ const IS_STUDENT_IN_SCOPE = `
     THEN student_id NOT IN (SELECT id FROM students WHERE class_id = $1 AND status = 'removed')
     ELSE student_id = $3
   END`;
-
-export function findSession(database, sessionId) {
-  return database.queryRow(
-    "SELECT id, class_id, mode, started_at, ended_at FROM sessions WHERE id = $1",
-    [sessionId],
-  );
-}
 
 export function findEndedSessions(database, { classId, startsAt, endsAt }) {
   return database.queryRows(
@@ -63,7 +46,7 @@ export async function findFirstStartTime(database, classId) {
 
 export function findEnrolledStudents(database, classId) {
   return database.queryRows(
-    `SELECT id AS student_id, external_id, name, email, username, enrolled_at
+    `SELECT id AS student_id, external_id, has_canvas_id, name, email, username, enrolled_at, removed_at, restored_at
      FROM students WHERE class_id = $1 AND status = 'enrolled'
      ORDER BY name, external_id`,
     [classId],

@@ -1,5 +1,6 @@
 import { createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
+import { authorizeSession } from "../sessions/access.js";
 import {
   loadClassFigures,
   loadFigureLookup,
@@ -99,10 +100,9 @@ export async function getSessionSummary(
   { database },
   { accountId, sessionId },
 ) {
-  const session = await repository.findSession(database, sessionId);
-  await authorizeClass(database, {
+  const { session } = await authorizeSession(database, {
     accountId,
-    classId: session?.classId,
+    sessionId,
     permission: "read",
   });
   const figures = await loadClassFigures(

@@ -23,18 +23,24 @@ export async function countAttempt(
     now,
     expiresAt: addMilliseconds(now, windowMs),
   });
-  if (counter.attemptCount > maxAttempts)
+  if (counter.attemptCount > maxAttempts) {
     throw createRateLimitError(counter.expiresAt - now, errorCode);
+  }
 }
 
 /**
  * Resolves with the result of `verifySecret()`; only a falsy result counts against `limit`.
- * The attempt is counted first and refunded on success, so concurrent guesses cannot exceed the limit.
+ * The counter is incremented first and decremented afterwards, so concurrent guesses cannot exceed the limit.
  * Call it outside a transaction.
  */
 export async function limitFailedAttempts(context, limit, verifySecret) {
   await countAttempt(context, limit);
-  const result = await verifySecret();
-  if (result) await decrementCounter(context.database, limit.key);
-  return result;
+  let isWrongSecret = false;
+  try {
+    const result = await verifySecret();
+    isWrongSecret = !result;
+    return result;
+  } finally {
+    if (!isWrongSecret) await decrementCounter(context.database, limit.key);
+  }
 }

@@ -7,21 +7,28 @@ import * as repository from "./linkedRecordsRepository.js";
  *
  * @param {{ requestId: string, studentId: string }[]} approvals
  */
-export async function applyPendingCheckIns(transaction, approvals) {
+export async function applyPendingCheckIns(transaction, approvals, approvedAt) {
   const checkIns = await repository.findPendingCheckIns(transaction, approvals);
-  await repository.mergeCheckIns(transaction, checkIns);
-}
-
-/** Moves the account's check-ins to another roster row. Unlink `fromStudentId` first, which waits for a check-in in flight. */
-export async function moveAccountCheckIns(
-  transaction,
-  { accountId, fromStudentId, toStudentId },
-) {
-  const source = { accountId, studentId: fromStudentId };
-  const checkIns = await repository.findAccountCheckIns(transaction, source);
-  await repository.removeAccountCheckIns(transaction, source);
   await repository.mergeCheckIns(
     transaction,
-    checkIns.map((checkIn) => ({ ...checkIn, studentId: toStudentId })),
+    checkIns.map((checkIn) => ({ ...checkIn, approvedAt })),
+  );
+}
+
+/**
+ * Moves the account's check-ins to another roster row. Another account's check-in to the same session moves
+ * the other way, so none is lost. Unlink `fromStudentId` first, which waits for a check-in in flight.
+ */
+export async function moveAccountCheckIns(transaction, move) {
+  const { fromStudentId, toStudentId } = move;
+  const checkIns = await repository.findCheckInsToExchange(transaction, move);
+  await repository.removeCheckIns(transaction, checkIns);
+  await repository.mergeCheckIns(
+    transaction,
+    checkIns.map((checkIn) => ({
+      ...checkIn,
+      studentId:
+        checkIn.studentId === fromStudentId ? toStudentId : fromStudentId,
+    })),
   );
 }

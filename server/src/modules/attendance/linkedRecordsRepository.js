@@ -16,34 +16,41 @@ export function findPendingCheckIns(transaction, approvals) {
   );
 }
 
-export function findAccountCheckIns(transaction, { accountId, studentId }) {
+export function findCheckInsToExchange(
+  transaction,
+  { accountId, fromStudentId, toStudentId },
+) {
   return transaction.queryRows(
-    `SELECT session_id, account_id, coalesce(overridden_method, method) AS method, checked_in_at, installation_id
+    `SELECT session_id, student_id, account_id, coalesce(overridden_method, method) AS method,
+            checked_in_at, approved_at, installation_id
      FROM attendance_records
-     WHERE account_id = $1 AND student_id = $2`,
-    [accountId, studentId],
+     WHERE student_id IN ($2, $3) AND account_id IS NOT NULL
+       AND session_id IN (SELECT session_id FROM attendance_records WHERE account_id = $1 AND student_id = $2)`,
+    [accountId, fromStudentId, toStudentId],
   );
 }
 
 /** A manual mark stays. Any other record becomes an automatic absence, or is deleted while its session is live. */
-export async function removeAccountCheckIns(
-  transaction,
-  { accountId, studentId },
-) {
+export async function removeCheckIns(transaction, checkIns) {
+  const isSelected =
+    "(session_id, student_id) IN (SELECT * FROM unnest($1::uuid[], $2::uuid[]))";
+  const keyColumns = [
+    checkIns.map((checkIn) => checkIn.sessionId),
+    checkIns.map((checkIn) => checkIn.studentId),
+  ];
   await transaction.execute(
-    `DELETE FROM attendance_records record
+    `DELETE FROM attendance_records
      USING sessions session
-     WHERE record.account_id = $1 AND record.student_id = $2 AND record.method <> 'manual'
-       AND session.id = record.session_id AND session.ended_at IS NULL`,
-    [accountId, studentId],
+     WHERE ${isSelected} AND method <> 'manual' AND session.id = session_id AND session.ended_at IS NULL`,
+    keyColumns,
   );
   await transaction.execute(
     `UPDATE attendance_records
      SET status = CASE WHEN method = 'manual' THEN status ELSE 'absent' END,
          method = CASE WHEN method = 'manual' THEN method END,
-         account_id = NULL, overridden_method = NULL, checked_in_at = NULL, installation_id = NULL
-     WHERE account_id = $1 AND student_id = $2`,
-    [accountId, studentId],
+         account_id = NULL, overridden_method = NULL, checked_in_at = NULL, approved_at = NULL, installation_id = NULL
+     WHERE ${isSelected}`,
+    keyColumns,
   );
 }
 
@@ -51,12 +58,13 @@ export async function removeAccountCheckIns(
 export function mergeCheckIns(transaction, checkIns) {
   return transaction.execute(
     `INSERT INTO attendance_records AS record
-       (session_id, student_id, account_id, status, method, checked_in_at, installation_id)
+       (session_id, student_id, account_id, status, method, checked_in_at, approved_at, installation_id)
      SELECT session.id, "studentId", "accountId",
             get_check_in_status(session.started_at, session.late_after_min, "checkedInAt"),
-            method, "checkedInAt", "installationId"
+            method, "checkedInAt", "approvedAt", "installationId"
      FROM json_to_recordset($1) AS check_in (
-       "sessionId" uuid, "studentId" uuid, "accountId" uuid, method text, "checkedInAt" timestamptz, "installationId" text
+       "sessionId" uuid, "studentId" uuid, "accountId" uuid, method text,
+       "checkedInAt" timestamptz, "approvedAt" timestamptz, "installationId" text
      )
      JOIN sessions session ON session.id = "sessionId"
      ON CONFLICT (session_id, student_id) DO UPDATE
@@ -65,6 +73,7 @@ export function mergeCheckIns(transaction, checkIns) {
          overridden_method = CASE WHEN record.method = 'manual' THEN excluded.method END,
          account_id = excluded.account_id,
          checked_in_at = excluded.checked_in_at,
+         approved_at = excluded.approved_at,
          installation_id = excluded.installation_id
      WHERE record.checked_in_at IS NULL`,
     [JSON.stringify(checkIns)],

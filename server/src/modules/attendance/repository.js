@@ -5,7 +5,8 @@
  */
 export function findAttendance(database, { session, studentId }) {
   return database.queryRows(
-    `SELECT student.id AS student_id, student.external_id, student.name, student.enrolled_at,
+    `SELECT student.id AS student_id, student.external_id, student.name,
+            student.enrolled_at, student.removed_at, student.restored_at,
             student.account_id AS linked_account_id, student.status = 'removed' AS is_removed,
             record.status, record.method, record.overridden_method, record.checked_in_at, record.note,
             coalesce(record.installation_id IN (
@@ -20,7 +21,7 @@ export function findAttendance(database, { session, studentId }) {
        SELECT * FROM attendance_records WHERE session_id = $1 AND student_id = student.id LIMIT 1
      ) record ON true
      WHERE student.class_id = $2 AND ($3::uuid IS NULL OR student.id = $3)
-       AND (student.status = 'enrolled' OR record.status IS NOT NULL)
+       AND (student.status = 'enrolled' OR record.status IS NOT NULL OR student.id = $3)
      ORDER BY student.name, student.external_id`,
     [session.id, session.classId, studentId],
   );

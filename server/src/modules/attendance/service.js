@@ -3,6 +3,7 @@ import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { getAccountRoom } from "../../realtime/rooms.js";
 import { authorizeSession, authorizeSessionWrite } from "../sessions/access.js";
 import { getSessionRooms } from "../sessions/events.js";
+import { wasEnrolledAt } from "../students/enrollmentPeriod.js";
 import * as repository from "./repository.js";
 
 async function getRecord(database, { session, studentId }) {
@@ -68,10 +69,12 @@ function assertNoConflict({ baseEditId, status, note }, lastEdit) {
 }
 
 /** True when the student was on the roster at the time the session's automatic absences were written. */
-function wasExpected({ endedAt, recordedAt }, { enrolledAt }) {
+function wasExpected({ endedAt, recordedAt }, student) {
   return (
     endedAt !== null &&
-    (enrolledAt <= endedAt || (recordedAt !== null && enrolledAt <= recordedAt))
+    [endedAt, recordedAt].some(
+      (time) => time !== null && wasEnrolledAt(student, time),
+    )
   );
 }
 

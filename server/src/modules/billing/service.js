@@ -1,7 +1,7 @@
 import { ApiError } from "../../lib/errors.js";
 import { lockAccount, updatePlan } from "../account/repository.js";
 import { getAccount } from "../account/service.js";
-import { getPlan } from "../plans/plans.js";
+import { getEffectivePlan, getPlan, PLAN_IDS } from "../plans/plans.js";
 import * as repository from "./repository.js";
 
 export async function getSubscription(context, { accountId }) {
@@ -52,6 +52,12 @@ export async function submitReceipt(context, { accountId, receipt }) {
         `The subscription expired at ${expiresAt.toISOString()}.`,
       );
     }
+    // Likewise, it never lowers a plan from another source.
+    const isLowerPlan =
+      PLAN_IDS.indexOf(plan) <
+      PLAN_IDS.indexOf(getEffectivePlan(account, clock.now()));
+    if (isLowerPlan && account.subscriptionId !== subscriptionId) return;
+
     await updatePlan(transaction, {
       accountId,
       plan,

@@ -1,20 +1,18 @@
+import { ATTENDANCE_RATE, CHECKED_IN_COUNT } from "../analytics/aggregates.js";
+
 const CLASS_SUMMARY_QUERY = `
   SELECT class.*, staff.role, owner.display_name AS owner_name, owner.plan, owner.plan_expires_at,
          history.session_count, history.last_session_at,
          (SELECT count(*) FROM students WHERE class_id = class.id AND status = 'enrolled') AS student_count,
          (SELECT count(*) FROM enrollment_requests WHERE class_id = class.id) AS pending_count,
-         (SELECT get_percent(count(*) FILTER (WHERE is_attended), count(*))
+         (SELECT ${ATTENDANCE_RATE}
           FROM counted_attendance
           WHERE class_id = class.id
             AND student_id NOT IN (SELECT id FROM students WHERE class_id = class.id AND status = 'removed')
          ) AS attendance_rate,
-         live_session.id AS live_session_id,
-         live_session.started_at AS live_started_at,
-         (SELECT count(*)
-          FROM attendance_records
-          WHERE session_id = live_session.id AND status IN ('present', 'late')
-            AND student_id NOT IN (SELECT id FROM students WHERE class_id = class.id AND status = 'removed')
-         ) AS checked_in_count
+         session.id AS live_session_id,
+         session.started_at AS live_started_at,
+         ${CHECKED_IN_COUNT} AS checked_in_count
   FROM (
     SELECT id AS class_id, 'owner' AS role FROM classes WHERE owner_id = $1
     UNION ALL
@@ -22,7 +20,7 @@ const CLASS_SUMMARY_QUERY = `
   ) staff
   JOIN classes class ON class.id = staff.class_id AND class.deleted_at IS NULL
   JOIN accounts owner ON owner.id = class.owner_id
-  LEFT JOIN sessions live_session ON live_session.class_id = class.id AND live_session.ended_at IS NULL
+  LEFT JOIN sessions session ON session.class_id = class.id AND session.ended_at IS NULL
   CROSS JOIN LATERAL (
     SELECT count(*) AS session_count, max(started_at) AS last_session_at FROM sessions WHERE class_id = class.id
   ) history`;
@@ -31,7 +29,7 @@ export function listClassSummaries(database, { accountId, archived }) {
   return database.queryRows(
     `${CLASS_SUMMARY_QUERY}
      WHERE class.archived = $2
-     ORDER BY live_session.id IS NULL, class.name COLLATE "und-x-icu", class.created_at, class.id`,
+     ORDER BY session.id IS NULL, class.name COLLATE "und-x-icu", class.created_at, class.id`,
     [accountId, archived],
   );
 }

@@ -1,3 +1,5 @@
+import { ATTENDANCE_AGGREGATES } from "../analytics/aggregates.js";
+
 // Anyone can type another student's ID, so `student` sees only the `record` rows made since the link.
 const IS_RECORD_VISIBLE = `(
   record.account_id = student.account_id
@@ -11,6 +13,7 @@ const IS_RECORD_VISIBLE = `(
 const CAN_UNDO_LINK = `(
   NOT EXISTS (SELECT FROM attendance_records WHERE student_id = student.id AND account_id = student.account_id)
   AND NOT EXISTS (SELECT FROM responses WHERE student_id = student.id AND account_id = student.account_id)
+  AND NOT EXISTS (SELECT FROM question_timers WHERE student_id = student.id AND account_id = student.account_id)
 )`;
 
 export function listEnrollments(database, accountId) {
@@ -22,8 +25,7 @@ export function listEnrollments(database, accountId) {
         SELECT class.id AS class_id, class.name AS class_name, class.term, class.time_zone, class.archived,
                owner.display_name AS instructor_name, enrollment.status, student.name AS student_name,
                student.id IS NOT NULL AND ${CAN_UNDO_LINK} AS can_undo_link,
-               totals.attended_count, totals.counted_count,
-               get_percent(totals.attended_count, totals.counted_count) AS attendance_rate,
+               totals.*,
                session.id AS live_session_id, session.mode AS live_mode,
                session.started_at + make_interval(mins => session.late_after_min) AS late_at,
                (SELECT status FROM attendance_records record
@@ -41,7 +43,7 @@ export function listEnrollments(database, accountId) {
         JOIN accounts owner ON owner.id = class.owner_id
         LEFT JOIN students student ON student.id = enrollment.student_id
         CROSS JOIN LATERAL (
-          SELECT count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS counted_count
+          SELECT ${ATTENDANCE_AGGREGATES}
           FROM counted_attendance
           JOIN attendance_records record USING (session_id, student_id)
           JOIN sessions session ON session.id = record.session_id
@@ -92,5 +94,19 @@ export function lockCandidateRows(
      ORDER BY id
      FOR NO KEY UPDATE`,
     [classId, accountId, externalId, email],
+  );
+}
+
+/** Resolves with `{ accountId, studentId }` for each roster row that holds records made by one of `accountIds`. */
+export function listRowsWithRecords(database, { classId, accountIds }) {
+  return database.queryRows(
+    `SELECT account_id, student_id
+     FROM (
+       SELECT account_id, student_id FROM attendance_records WHERE account_id = ANY($2)
+       UNION SELECT account_id, student_id FROM responses WHERE account_id = ANY($2)
+       UNION SELECT account_id, student_id FROM question_timers WHERE account_id = ANY($2)
+     ) record
+     WHERE (SELECT class_id FROM students WHERE id = record.student_id) = $1`,
+    [classId, accountIds],
   );
 }

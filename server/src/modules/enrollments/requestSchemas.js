@@ -51,21 +51,23 @@ export const approveEnrollmentRequest = {
   summary: "Approve a request onto studentId, or as a new student",
   tags,
   params: requestParamsSchema,
-  body: defineObject(
-    {},
-    {
-      studentId: uuidSchema,
-      replaceLink: {
-        ...booleanSchema,
-        description:
-          "Unlinks the account that studentId already has. Owner only.",
+  body: defineNullable(
+    defineObject(
+      {},
+      {
+        studentId: uuidSchema,
+        replaceLink: {
+          ...booleanSchema,
+          description:
+            "Unlinks the account that studentId already has. Owner only.",
+        },
+        externalId: {
+          ...externalIdSchema,
+          description:
+            "The ID of a new student; defaults to the request's ID, then its email.",
+        },
       },
-      externalId: {
-        ...externalIdSchema,
-        description:
-          "The ID of a new student; defaults to the request's ID, then its email.",
-      },
-    },
+    ),
   ),
   response: { 200: studentWithAccountSchema },
 };

@@ -123,7 +123,7 @@ export async function approveEnrollmentRequest(
         await linkAccountsToRows(transaction, {
           classId,
           links: [{ studentId: target.id, accountId: request.accountId }],
-          linkedAt: now,
+          now,
         });
       }
       return {
@@ -168,7 +168,7 @@ export async function approveAllEnrollmentRequests(
         students: newStudents,
         now,
       });
-      await linkAccountsToRows(transaction, { classId, links, linkedAt: now });
+      await linkAccountsToRows(transaction, { classId, links, now });
       return { links, requestCount: requests.length };
     },
   );

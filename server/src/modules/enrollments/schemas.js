@@ -40,7 +40,7 @@ const enrollmentSchema = defineObject({
   },
   canUndoLink: booleanSchema,
   attendedCount: countSchema,
-  countedCount: countSchema,
+  recordCount: countSchema,
   attendanceRate: percentSchema,
   liveSession: defineNullable(
     defineObject({

@@ -100,11 +100,14 @@ export async function joinClass(context, { accountId, joinCode, externalId }) {
 
   await context.database.runTransaction(async (transaction) => {
     const { displayName, email } = await lockAccount(transaction, accountId);
-    // First joins run in parallel. Resolving an earlier request writes attendance, which needs the exclusive lock.
-    const isExclusive = await hasAccountRequest(transaction, {
+    // First joins run in parallel. Resolving an earlier request or link writes attendance, which needs the exclusive lock.
+    const previousRows = await repository.listRowsWithRecords(transaction, {
       classId,
-      accountId,
+      accountIds: [accountId],
     });
+    const isExclusive =
+      previousRows.length > 0 ||
+      (await hasAccountRequest(transaction, { classId, accountId }));
     await lockJoinableClass(transaction, { classId, isExclusive });
     const request = {
       classId,
@@ -126,7 +129,7 @@ export async function joinClass(context, { accountId, joinCode, externalId }) {
       await linkAccountsToRows(transaction, {
         classId,
         links: [{ studentId: matches[0].id, accountId }],
-        linkedAt: now,
+        now,
       });
     } else if (!isEnrolled) {
       await upsertRequest(transaction, { ...request, now });
@@ -167,7 +170,7 @@ export async function undoEnrollmentLink(context, { accountId, classId }) {
         throw new ApiError(
           409,
           "link_in_use",
-          "The account has a check-in or response in this class.",
+          "The account has a check-in, response or started question in this class.",
         );
       }
       await unlinkAccount(transaction, { classId, accountId });

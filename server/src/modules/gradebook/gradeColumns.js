@@ -1,4 +1,5 @@
 import { getLocalDate } from "../analytics/ranges.js";
+import { wasEnrolledAt } from "../students/enrollmentPeriod.js";
 
 /** Returns a number with at most two decimals, or a blank cell for `null`. */
 export function formatGrade(percent) {
@@ -10,7 +11,8 @@ function getQuizScore(student, run, missedQuiz) {
   const status = student.statusesBySessionId[run.sessionId];
   const isExcused =
     status === "excused" || student.excusedRunIds.includes(run.id);
-  const wasEnrolled = status !== undefined || student.enrolledAt <= run.endedAt;
+  const wasEnrolled =
+    status !== undefined || wasEnrolledAt(student, run.endedAt);
   return missedQuiz === "zero" && wasEnrolled && !isExcused ? 0 : null;
 }
 

@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { isEmail } from "../../lib/formats.js";
 import { buildGradeColumns, formatGrade } from "./gradeColumns.js";
 
 // Canvas drops a column whose title contains one of these phrases.
@@ -9,9 +10,13 @@ function defineColumn(title, getCell = () => "") {
   return { title, getCell };
 }
 
-/** Returns the student's ID when the class's IDs have type `expectedType`, otherwise `null`. */
+function getIdType({ externalId, hasCanvasId }) {
+  if (hasCanvasId) return "canvas";
+  return isEmail(externalId) ? "email" : "institution";
+}
+
 function getIdOfType(student, expectedType) {
-  return student.externalIdType === expectedType ? student.externalId : null;
+  return getIdType(student) === expectedType ? student.externalId : null;
 }
 
 function getEmail(student) {
@@ -83,9 +88,7 @@ function buildCanvasTable(gradebook) {
 
 function buildMoodleTable(gradebook) {
   const columns = [
-    defineColumn("ID number", (student) =>
-      student.externalIdType === "email" ? null : student.externalId,
-    ),
+    defineColumn("ID number", (student) => getIdOfType(student, "institution")),
     defineColumn("Email address", getEmail),
     ...buildGradeColumns(gradebook),
   ];

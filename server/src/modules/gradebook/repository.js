@@ -1,7 +1,7 @@
 import {
   ATTENDANCE_AGGREGATES,
   RUN_AGGREGATES,
-} from "../analytics/repository.js";
+} from "../analytics/aggregates.js";
 
 export function findStudentAttendance(database, sessionIds) {
   return database.queryRows(

@@ -10,7 +10,7 @@ import * as repository from "./repository.js";
 // No plan limits an export, so it covers the class's whole history.
 const UNBOUNDED_RANGE = { from: null, to: null };
 
-async function loadGradebookOutline(database, { accountId, classId }) {
+async function loadGradebook(database, { accountId, classId }) {
   const classRecord = await authorizeClass(database, {
     accountId,
     classId,
@@ -42,7 +42,6 @@ async function loadStudentGrades(
   const rowLookups = rowSets.map((rows) => keyBy(rows, "studentId"));
   const defaults = {
     ...EMPTY_FIGURES,
-    externalIdType: classRecord.externalIdType,
     scoresByRunId: {},
     statusesBySessionId: {},
     excusedRunIds: [],
@@ -56,7 +55,7 @@ async function loadStudentGrades(
 }
 
 export async function getGradebookSummary({ database }, request) {
-  const { classRecord, scope, roster, quizRuns } = await loadGradebookOutline(
+  const { classRecord, scope, roster, quizRuns } = await loadGradebook(
     database,
     request,
   );
@@ -75,12 +74,12 @@ export async function exportGradebook(
   { database },
   { layout, missedQuiz, ...request },
 ) {
-  const outline = await loadGradebookOutline(database, request);
+  const gradebook = await loadGradebook(database, request);
   const table = TABLE_BUILDERS_BY_LAYOUT[layout]({
-    sessions: outline.scope.sessions,
-    quizRuns: outline.quizRuns,
-    timeZone: outline.classRecord.timeZone,
+    sessions: gradebook.scope.sessions,
+    quizRuns: gradebook.quizRuns,
+    timeZone: gradebook.classRecord.timeZone,
     missedQuiz,
   });
-  return formatCsv(table, await loadStudentGrades(database, outline));
+  return formatCsv(table, await loadStudentGrades(database, gradebook));
 }

@@ -1,4 +1,5 @@
 import { removeActivityPost } from "../activities/publishingService.js";
+import { markActivityModerated } from "../activities/repository.js";
 import {
   findVisibleComment,
   markCommentDeleted,
@@ -45,6 +46,7 @@ export function removeContent(database, contentId) {
       postId: contentId,
     });
     if (post) {
+      await markActivityModerated(transaction, post.activityId);
       await removeActivityPost(transaction, post.activityId);
       return "post";
     }

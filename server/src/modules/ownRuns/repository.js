@@ -39,13 +39,13 @@ export function findParticipant(database, { studentId, sessionId }) {
 
 export function insertTimer(
   database,
-  { runId, questionIndex, studentId, startedAt },
+  { runId, questionIndex, studentId, accountId, startedAt },
 ) {
   return database.execute(
-    `INSERT INTO question_timers (run_question_id, student_id, started_at)
-     SELECT id, $3, $4 FROM run_questions WHERE run_id = $1 AND question_index = $2
+    `INSERT INTO question_timers (run_question_id, student_id, account_id, started_at)
+     SELECT id, $3, $4, $5 FROM run_questions WHERE run_id = $1 AND question_index = $2
      ON CONFLICT DO NOTHING`,
-    [runId, questionIndex, studentId, startedAt],
+    [runId, questionIndex, studentId, accountId, startedAt],
   );
 }
 
@@ -62,7 +62,7 @@ export function findOwnResults(database, { runIds, studentIds }) {
      SELECT run.id AS run_id, student.id AS student_id, totals.score, totals.correct_count, totals.scored_count,
             EXISTS (SELECT FROM run_excusals WHERE run_id = run.id AND student_id = student.id) AS excused
      FROM runs run
-     JOIN students student ON student.id = ANY($2)
+     JOIN students student ON student.class_id = run.class_id AND student.id = ANY($2)
      LEFT JOIN totals ON totals.run_id = run.id AND totals.student_id = student.id
      WHERE run.id = ANY($1) AND run.ended_at IS NOT NULL
        AND (run.started_at >= student.linked_at OR (

@@ -1,8 +1,12 @@
 import sortBy from "lodash-es/sortBy.js";
-import { ApiError, createNotFoundError } from "../../lib/errors.js";
+import { createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
 import { createNotCheckedInError } from "../responses/refusals.js";
-import { assertPacing, assertRunEnded } from "../runs/access.js";
+import {
+  assertPacing,
+  assertRunEnded,
+  createRunEndedError,
+} from "../runs/access.js";
 import { getDeadline } from "../runs/deadlines.js";
 import * as repository from "./repository.js";
 
@@ -121,11 +125,7 @@ export async function startQuestion(
   assertPacing(run, "self_paced");
   if (questionIndex >= run.questionCount) throw createNotFoundError();
   if (run.endedAt !== null || startedAt > run.closesAt || isClassArchived) {
-    throw new ApiError(
-      409,
-      "run_ended",
-      `Run ${runId} no longer accepts answers.`,
-    );
+    throw createRunEndedError(run);
   }
   const { needsCheckIn } = await getParticipant(database, { run, studentId });
   if (needsCheckIn) throw createNotCheckedInError();
@@ -133,6 +133,7 @@ export async function startQuestion(
     runId,
     questionIndex,
     studentId,
+    accountId,
     startedAt,
   });
   return getCurrentQuestion(context, { accountId, runId, questionIndex });

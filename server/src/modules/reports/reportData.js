@@ -10,8 +10,9 @@ import {
 } from "../analytics/figures.js";
 import { loadMissedQuestions } from "../analytics/insights.js";
 import { getLocalDate, resolveRange } from "../analytics/ranges.js";
-import { findFirstStartTime, findSession } from "../analytics/repository.js";
+import { findFirstStartTime } from "../analytics/repository.js";
 import { getDistributions } from "../runs/distributions.js";
+import { findSession } from "../sessions/repository.js";
 import * as repository from "./repository.js";
 
 const MAX_TEXT_ANSWERS = 8;

@@ -7,7 +7,11 @@ export function normalizeText(text) {
     .normalize("NFC")
     .toUpperCase()
     .toLowerCase()
-    .normalize("NFC");
+    .normalize("NFC")
+    // Phone keyboards substitute typographic quotes and dashes.
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—−]/g, "-");
   const compactText = foldedText.replace(/\s+/g, " ").trim();
   return compactText.replace(/(?<=\S) ?\.$/, "");
 }

@@ -1,4 +1,5 @@
 import { ApiError } from "../../lib/errors.js";
+import { createClassArchivedError } from "../access/service.js";
 import { getDeadline } from "../runs/deadlines.js";
 
 /** Returns the reason that `student` cannot answer `question` at `receivedAt`, or `undefined`. */
@@ -6,11 +7,7 @@ export function getRefusal({ question, student, receivedAt }) {
   const startedAt =
     question.runClosesAt === null ? question.openedAt : student.timerStartedAt;
   if (question.isClassArchived) {
-    return new ApiError(
-      409,
-      "class_archived",
-      `Class ${question.classId} is archived and read-only.`,
-    );
+    return createClassArchivedError(question.classId);
   }
   if (question.checkedInOnly && !student.isCheckedIn) {
     return createNotCheckedInError();
@@ -28,7 +25,12 @@ export function getRefusal({ question, student, receivedAt }) {
     timeMultiplier: student.timeMultiplier,
     runClosesAt: question.runClosesAt,
   });
-  if (question.closedAt !== null || receivedAt > deadline) {
+  // An answer received before the close counts although it was still queued. An anonymous poll is the
+  // exception, because a change to its visible distribution would identify the answer.
+  const isClosed =
+    question.closedAt !== null &&
+    (receivedAt >= question.closedAt || question.anonymous);
+  if (isClosed || receivedAt > deadline) {
     return new ApiError(
       409,
       "question_closed",

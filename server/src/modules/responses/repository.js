@@ -9,7 +9,7 @@ export function lockQuestions(transaction, runQuestionIds) {
       text: `
         SELECT question.id, question.run_id, question.type, question.choices, question.correct,
                question.accepted_answers, question.opened_at, question.closed_at,
-               run.class_id, run.session_id, run.checked_in_only, run.seconds_per_question,
+               run.class_id, run.session_id, run.checked_in_only, run.anonymous, run.seconds_per_question,
                run.closes_at AS run_closes_at, class.archived AS is_class_archived
         FROM classes class
         JOIN runs run ON run.class_id = class.id
@@ -27,7 +27,7 @@ export function findRespondents(transaction, submissions) {
   return transaction.queryRows(
     {
       name: "findRespondents",
-      // LIMIT keeps the lookup on the index whatever the planner estimates for a new class.
+      // The locks make a concurrent account deletion or unlink drop that submission instead of failing the batch.
       text: `
         SELECT submission.position::integer - 1 AS submission_index, student.id, student.time_multiplier,
                run.checked_in_only AND (
@@ -42,9 +42,11 @@ export function findRespondents(transaction, submissions) {
         JOIN run_questions question ON question.id = submission.run_question_id
         JOIN runs run ON run.id = question.run_id
         CROSS JOIN LATERAL (
-          SELECT id, time_multiplier FROM students
-          WHERE account_id = submission.account_id AND class_id = run.class_id AND status = 'enrolled'
-          LIMIT 1
+          SELECT students.id, time_multiplier
+          FROM accounts
+          JOIN students ON students.account_id = accounts.id
+          WHERE accounts.id = submission.account_id AND class_id = run.class_id AND status = 'enrolled'
+          FOR KEY SHARE
         ) student`,
     },
     [

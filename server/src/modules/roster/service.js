@@ -64,6 +64,7 @@ export async function commitRoster(
         await markStudentsRemoved(
           transaction,
           removedStudents.map((student) => student.id),
+          context.clock.now(),
         );
         await updateContactFields(transaction, contactUpdates);
         await recordExternalIdType(transaction, {
@@ -74,6 +75,7 @@ export async function commitRoster(
         const addedStudents = await enrollStudents(transaction, {
           classRecord,
           students: validRows,
+          hasCanvasIds,
           now: context.clock.now(),
         });
         return { importPlan, addedStudents, removedStudents };

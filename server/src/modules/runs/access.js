@@ -52,9 +52,13 @@ export async function changeQuestion(context, request, applyChange) {
   return getLatestRound(context.database, request);
 }
 
+export function createRunEndedError(run) {
+  return new ApiError(409, "run_ended", `Run ${run.id} has ended.`);
+}
+
 export function assertRunOpen(run) {
   if (run.endedAt !== null) {
-    throw new ApiError(409, "run_ended", `Run ${run.id} has ended.`);
+    throw createRunEndedError(run);
   }
 }
 

@@ -1,3 +1,5 @@
+import { CHECKED_IN_COUNT, RUN_AGGREGATES } from "../analytics/aggregates.js";
+
 /** One row per question and distinct answer. The order depends only on counts and answers, never on submission. */
 export function findAnswerGroups(database, runQuestionIds) {
   return database.queryRows(
@@ -22,10 +24,10 @@ export async function findAudienceCounts(database, runIds) {
     `SELECT run.id,
             CASE WHEN run.session_id IS NULL
               THEN (SELECT count(*) FROM students WHERE class_id = run.class_id AND status = 'enrolled')
-              ELSE (SELECT count(*) FROM attendance_records
-                    WHERE session_id = run.session_id AND status IN ('present', 'late'))
+              ELSE ${CHECKED_IN_COUNT}
             END AS audience_count
      FROM runs run
+     LEFT JOIN sessions session ON session.id = run.session_id
      WHERE run.id = ANY($1)`,
     [runIds],
   );
@@ -59,12 +61,12 @@ export function findExtraTimeGroups(database, runQuestionId) {
 /** A student has finished a self-paced run when every question is answered or its timer has expired. */
 export function findSelfPacedProgress(database, { run, now }) {
   return database.queryRow(
-    `SELECT count(*) AS started_count, count(*) FILTER (WHERE settled_count = $2) AS finished_count
+    `SELECT count(*) AS started_count, count(*) FILTER (WHERE finished_question_count = $2) AS finished_count
      FROM (
        SELECT count(*) FILTER (
                 WHERE response.student_id IS NOT NULL
                    OR timer.started_at + make_interval(secs => $3 * student.time_multiplier) < $4
-              ) AS settled_count
+              ) AS finished_question_count
        FROM run_questions question
        JOIN question_timers timer ON timer.run_question_id = question.id
        JOIN students student ON student.id = timer.student_id
@@ -78,8 +80,11 @@ export function findSelfPacedProgress(database, { run, now }) {
 
 export function findScoreSummaries(database, runIds) {
   return database.queryRows(
-    `SELECT run_id, count(*) FILTER (WHERE response_count > 0) AS respondent_count, avg(score) AS average_score
+    `SELECT run_id, count(*) FILTER (WHERE response_count > 0) AS respondent_count, ${RUN_AGGREGATES}
      FROM get_run_totals($1)
+     WHERE student_id NOT IN (
+       SELECT id FROM students WHERE status = 'removed' AND class_id IN (SELECT class_id FROM runs WHERE id = ANY($1))
+     )
      GROUP BY run_id`,
     [runIds],
   );

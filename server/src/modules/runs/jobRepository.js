@@ -1,10 +1,10 @@
-/** Self-paced runs past their closing time, and live runs that started before `abandonedBefore`. */
-export function lockExpiredRuns(transaction, { cutoffTime, abandonedBefore }) {
+/** Self-paced runs past their closing time, and live runs that started before `startedBefore`. */
+export function lockExpiredRuns(transaction, { cutoffTime, startedBefore }) {
   return transaction.queryRows(
     `SELECT * FROM runs
      WHERE ended_at IS NULL AND (closes_at < $1 OR (closes_at IS NULL AND started_at <= $2))
      FOR NO KEY UPDATE SKIP LOCKED`,
-    [cutoffTime, abandonedBefore],
+    [cutoffTime, startedBefore],
   );
 }
 

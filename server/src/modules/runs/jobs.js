@@ -16,11 +16,11 @@ const HEARTBEAT_INTERVAL_MS = 2 * MS_PER_SECOND;
 const HEARTBEAT_AFTER_END_MS = 10 * MS_PER_SECOND;
 
 async function endExpiredRuns(transaction, { now, cutoffTime }) {
-  const abandonedBefore = addMilliseconds(now, -MAX_LIVE_RUN_MS);
+  const startedBefore = addMilliseconds(now, -MAX_LIVE_RUN_MS);
   const events = [];
   for (const run of await lockExpiredRuns(transaction, {
     cutoffTime,
-    abandonedBefore,
+    startedBefore,
   })) {
     events.push(...(await applyRunEnd(transaction, { run, now })));
   }

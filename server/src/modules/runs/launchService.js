@@ -3,6 +3,7 @@ import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
 import { assertHasQuestions } from "../activities/activityRules.js";
 import { findActivity } from "../activities/repository.js";
+import { createSessionEndedError } from "../sessions/rules.js";
 import { parseClosingTime } from "./deadlines.js";
 import { emitRunEvents, recordRunEvent } from "./events.js";
 import {
@@ -33,7 +34,7 @@ async function resolveSessionId(
     );
   }
   if (session?.endedAt && !closesAt) {
-    throw new ApiError(409, "session_ended", `Session ${sessionId} has ended.`);
+    throw createSessionEndedError();
   }
   return session?.id ?? null;
 }

@@ -137,3 +137,12 @@ export function lockLinkedSession(transaction, { classId, sessionId }) {
     [classId, sessionId],
   );
 }
+
+/** Links the class's live run to `session` unless it has one. The new `state_version` makes clients refetch. */
+export function linkLiveRun(transaction, session) {
+  return transaction.execute(
+    `UPDATE runs SET session_id = $1, state_version = state_version + 1
+     WHERE class_id = $2 AND session_id IS NULL AND ended_at IS NULL AND closes_at IS NULL`,
+    [session.id, session.classId],
+  );
+}

@@ -1,22 +1,17 @@
-const RECENT_CHECK_IN_COUNT = 5;
+import { CHECKED_IN_COUNT } from "../analytics/aggregates.js";
 
-// Enrolled students who are present or late. A join to `students` could be quadratic with stale table statistics.
-const CHECKED_IN_COUNT = `(
-  SELECT count(*) FROM attendance_records
-  WHERE session_id = session.id AND status IN ('present', 'late')
-    AND student_id <> ALL (ARRAY(SELECT id FROM students WHERE class_id = session.class_id AND status = 'removed'))
-) AS checked_in_count`;
+const RECENT_CHECK_IN_COUNT = 5;
 
 export function findCheckedInCounts(database, sessionIds) {
   return database.queryRows(
-    `SELECT id AS session_id, class_id, ${CHECKED_IN_COUNT} FROM sessions session WHERE id = ANY($1)`,
+    `SELECT id AS session_id, class_id, ${CHECKED_IN_COUNT} AS checked_in_count FROM sessions session WHERE id = ANY($1)`,
     [sessionIds],
   );
 }
 
 export function findSessionCounts(database, session) {
   return database.queryRow(
-    `SELECT ${CHECKED_IN_COUNT},
+    `SELECT ${CHECKED_IN_COUNT} AS checked_in_count,
             (SELECT count(*) FROM students WHERE class_id = $2 AND status = 'enrolled') AS student_count,
             (SELECT count(*) FROM enrollment_requests WHERE class_id = $2) AS pending_count
      FROM (VALUES ($1::uuid, $2::uuid)) AS session (id, class_id)`,

@@ -1,3 +1,5 @@
+import { ATTENDANCE_AGGREGATES } from "../analytics/aggregates.js";
+
 export function findSession(database, sessionId) {
   return database.queryRow("SELECT * FROM sessions WHERE id = $1", [sessionId]);
 }
@@ -33,13 +35,13 @@ export function lockStaleSession(transaction, cutoff) {
 export function findSessionsWithTotals(database, classId) {
   return database.queryRows(
     `WITH totals AS MATERIALIZED (
-       SELECT session_id, count(*) FILTER (WHERE is_attended) AS attended_count, count(*) AS expected_count
+       SELECT session_id, ${ATTENDANCE_AGGREGATES}
        FROM counted_attendance
        WHERE class_id = $1 AND student_id NOT IN (SELECT id FROM students WHERE class_id = $1 AND status = 'removed')
        GROUP BY session_id
      )
-     SELECT session.*, coalesce(attended_count, 0) AS attended_count, coalesce(expected_count, 0) AS expected_count,
-            get_percent(attended_count, expected_count) AS attendance_rate
+     SELECT session.*, coalesce(attended_count, 0) AS attended_count, coalesce(record_count, 0) AS record_count,
+            attendance_rate
      FROM sessions session
      LEFT JOIN totals ON totals.session_id = session.id
      WHERE session.class_id = $1

@@ -1,16 +1,16 @@
-import { DateTime } from "luxon";
 import { ApiError } from "../../lib/errors.js";
 import { addMilliseconds, MS_PER_MINUTE } from "../../lib/time.js";
+import { getLocalDate } from "../analytics/ranges.js";
 
 export function createSessionEndedError() {
   return new ApiError(410, "session_ended", "The session is not live.");
 }
 
-/** A session can be reopened on the day it started, in `timeZone`. */
-export function isReopenable({ startedAt }, { timeZone }, now) {
-  const toLocalDate = (time) =>
-    DateTime.fromJSDate(time, { zone: timeZone }).toISODate();
-  return toLocalDate(startedAt) === toLocalDate(now);
+/** A session can be reopened on the day it started or ended, in `timeZone`. */
+export function isReopenable({ startedAt, endedAt }, { timeZone }, now) {
+  return [startedAt, endedAt].some(
+    (time) => getLocalDate(time, timeZone) === getLocalDate(now, timeZone),
+  );
 }
 
 /** Maps a row of `sessions` to its API fields, which omit `qrSecret`. */

@@ -15,10 +15,10 @@ import {
   uuidSchema,
 } from "../../lib/schemas.js";
 import { checkInRecordSchema } from "../checkIns/schemas.js";
+import { modeSchema } from "../classes/schemas.js";
 
 const tags = ["sessions"];
 
-const modeSchema = defineEnum(["in_class", "online", "hybrid"]);
 const lateAfterMinSchema = { type: "integer", minimum: 0, maximum: 720 };
 
 const sessionProperties = {
@@ -106,7 +106,7 @@ export const listSessions = {
       defineObject({
         ...sessionProperties,
         attendedCount: countSchema,
-        expectedCount: countSchema,
+        recordCount: countSchema,
         attendanceRate: percentSchema,
       }),
     ),

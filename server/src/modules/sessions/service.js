@@ -16,7 +16,7 @@ export async function listSessions({ database }, { accountId, classId }) {
     items: sessions.map((session) => ({
       ...describeSession(session),
       attendedCount: session.attendedCount,
-      expectedCount: session.expectedCount,
+      recordCount: session.recordCount,
       attendanceRate: session.attendanceRate,
     })),
   };

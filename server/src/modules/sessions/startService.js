@@ -6,6 +6,7 @@ import {
   insertAutomaticAbsences,
   insertPresentMarks,
 } from "../attendance/sessionRecordsRepository.js";
+import { linkLiveRun } from "../runs/repository.js";
 import { authorizeSessionWrite } from "./access.js";
 import { emitSessionEvent } from "./events.js";
 import * as repository from "./repository.js";
@@ -76,11 +77,13 @@ export async function startSession(
       ) {
         throw createNotFoundError();
       }
-      return repository.insertSession(transaction, {
+      const liveSession = await repository.insertSession(transaction, {
         ...defaults,
         ...settings,
         startedAt: context.clock.now(),
       });
+      await linkLiveRun(transaction, liveSession);
+      return liveSession;
     },
   );
   emitSessionEvent(context, "session:start", session);
@@ -142,7 +145,7 @@ export async function reopenSession(context, { accountId, sessionId }) {
         throw new ApiError(
           409,
           "reopen_expired",
-          `Session ${sessionId} can be reopened only on the day it started.`,
+          `Session ${sessionId} can be reopened only on the day it started or ended.`,
         );
       }
       await assertNoLiveSession(transaction, session.classId);
@@ -152,6 +155,7 @@ export async function reopenSession(context, { accountId, sessionId }) {
         now,
       });
       await deleteAutomaticAbsences(transaction, sessionId);
+      await linkLiveRun(transaction, session);
       return describeStaffSession(reopenedRow, classRecord, now);
     },
   );

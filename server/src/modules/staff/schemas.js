@@ -2,6 +2,7 @@ import {
   classParamsSchema,
   dateTimeSchema,
   defineArray,
+  defineNullable,
   defineObject,
   defineRequiredText,
   noContentSchema,
@@ -59,7 +60,7 @@ export const createAssistantInvite = {
   summary: "Create a single-use invite code, valid for 7 days",
   tags,
   params: classParamsSchema,
-  body: defineObject({}, { id: uuidSchema }),
+  body: defineNullable(defineObject({}, { id: uuidSchema })),
   response: { 201: inviteSchema },
 };
 

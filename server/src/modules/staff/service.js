@@ -129,7 +129,7 @@ export async function revokeAssistantInvite(
   await repository.deleteInvite(database, { classId, inviteId });
 }
 
-/** An account that already assists the class succeeds without using up the invite. */
+/** An account that already assists the class succeeds without redeeming the invite. */
 export async function redeemAssistantInvite(context, { accountId, code }) {
   const now = context.clock.now();
   const invite = await limitFailedAttempts(

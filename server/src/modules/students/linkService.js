@@ -1,9 +1,7 @@
 import { ApiError } from "../../lib/errors.js";
-import { moveAccountCheckIns } from "../attendance/linkedRecords.js";
 import { emitRosterUpdate } from "../classes/events.js";
 import { runClassTransaction } from "../classes/locks.js";
 import { linkAccountsToRows } from "../enrollments/linking.js";
-import { moveAccountResponses } from "../runs/linkedRecords.js";
 import { unlinkAccount } from "./repository.js";
 import { requireStudent } from "./service.js";
 
@@ -35,7 +33,7 @@ function assertMovable(source, target) {
   }
 }
 
-/** The check-ins and responses that the account made stay on the row. */
+/** The check-ins and responses that the account made stay on the row until the account links to another. */
 export async function unlinkStudentAccount(
   context,
   { accountId, classId, studentId },
@@ -72,15 +70,9 @@ export async function moveStudentAccount(
       await linkAccountsToRows(transaction, {
         classId,
         links: [{ studentId: targetStudentId, accountId: source.accountId }],
+        now: context.clock.now(),
         linkedAt: source.linkedAt,
       });
-      const move = {
-        accountId: source.accountId,
-        fromStudentId: studentId,
-        toStudentId: targetStudentId,
-      };
-      await moveAccountCheckIns(transaction, move);
-      await moveAccountResponses(transaction, move);
       return requireStudent(transaction, targetKey);
     },
   );

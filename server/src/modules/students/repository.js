@@ -1,9 +1,11 @@
+import { ATTENDANCE_RATE } from "../analytics/aggregates.js";
+
 export function listStudentsWithRates(database, { classId, status }) {
   return database.queryRows(
     `SELECT student.*, totals.attendance_rate
      FROM students student
      LEFT JOIN (
-       SELECT student_id, get_percent(count(*) FILTER (WHERE is_attended), count(*)) AS attendance_rate
+       SELECT student_id, ${ATTENDANCE_RATE} AS attendance_rate
        FROM counted_attendance
        WHERE class_id = $1
        GROUP BY student_id
@@ -26,7 +28,7 @@ export function listRosterRows(database, classId) {
 export function findStudent(database, { classId, studentId }) {
   return database.queryRow(
     `SELECT student.*, account.display_name AS account_name, account.email AS account_email,
-            (SELECT get_percent(count(*) FILTER (WHERE is_attended), count(*))
+            (SELECT ${ATTENDANCE_RATE}
              FROM counted_attendance WHERE student_id = student.id) AS attendance_rate
      FROM students student
      LEFT JOIN accounts account ON account.id = student.account_id
@@ -51,7 +53,10 @@ export async function countEnrolledStudents(database, classId) {
 }
 
 /** Inserts `students` in one statement. One whose `externalId` belongs to a removed row restores that row. */
-export function upsertStudents(database, { classId, students, now }) {
+export function upsertStudents(
+  database,
+  { classId, students, hasCanvasIds = false, now },
+) {
   const columns = [
     "id",
     "externalId",
@@ -61,18 +66,20 @@ export function upsertStudents(database, { classId, students, now }) {
     "timeMultiplier",
   ].map((field) => students.map((student) => student[field]));
   return database.queryRows(
-    `INSERT INTO students AS student (id, class_id, external_id, name, email, username, time_multiplier, enrolled_at)
-     SELECT coalesce(id, gen_random_uuid()), $1, external_id, name, email, username, coalesce(time_multiplier, 1), $2
+    `INSERT INTO students AS student
+       (id, class_id, external_id, name, email, username, time_multiplier, enrolled_at, has_canvas_id)
+     SELECT coalesce(id, gen_random_uuid()), $1, external_id, name, email, username, coalesce(time_multiplier, 1), $2, $9
      FROM unnest($3::uuid[], $4::text[], $5::text[], $6::text[], $7::text[], $8::real[])
        AS input (id, external_id, name, email, username, time_multiplier)
      ON CONFLICT (class_id, lower(external_id)) DO UPDATE SET
        status = 'enrolled',
+       restored_at = $2,
        name = excluded.name,
        email = coalesce(excluded.email, student.email),
        username = coalesce(excluded.username, student.username),
        time_multiplier = coalesce(nullif(excluded.time_multiplier, 1), student.time_multiplier)
      RETURNING id, account_id`,
-    [classId, now, ...columns],
+    [classId, now, ...columns, hasCanvasIds],
   );
 }
 
@@ -97,10 +104,10 @@ export function updateContactFields(database, students) {
   );
 }
 
-export function markStudentsRemoved(database, studentIds) {
+export function markStudentsRemoved(database, studentIds, removedAt) {
   return database.execute(
-    "UPDATE students SET status = 'removed' WHERE id = ANY($1)",
-    [studentIds],
+    "UPDATE students SET status = 'removed', removed_at = $2, restored_at = NULL WHERE status = 'enrolled' AND id = ANY($1)",
+    [studentIds, removedAt],
   );
 }
 

@@ -31,7 +31,7 @@ export async function requireStudent(database, { classId, studentId }) {
  */
 export async function enrollStudents(
   transaction,
-  { classRecord, students, now },
+  { classRecord, students, hasCanvasIds, now },
 ) {
   if (students.length === 0) return [];
   const classId = classRecord.id;
@@ -48,12 +48,14 @@ export async function enrollStudents(
   const rows = await repository.upsertStudents(transaction, {
     classId,
     students,
+    hasCanvasIds,
     now,
   });
   // A removed student keeps the link to their row, and may have asked to rejoin.
   await resolveLinkedRequests(transaction, {
     classId,
     accountIds: rows.map((row) => row.accountId),
+    now,
   });
   return rows;
 }
@@ -101,6 +103,8 @@ export async function addStudent(context, { accountId, classId, ...fields }) {
       const [row] = await enrollStudents(transaction, {
         classRecord,
         students: [newStudent],
+        // The form asks for the kind of ID that the class uses.
+        hasCanvasIds: classRecord.externalIdType === "canvas",
         now: context.clock.now(),
       });
       return requireStudent(transaction, { classId, studentId: row.id });
@@ -154,7 +158,11 @@ export async function removeStudent(
         classId,
         studentId,
       });
-      await repository.markStudentsRemoved(transaction, [studentId]);
+      await repository.markStudentsRemoved(
+        transaction,
+        [studentId],
+        context.clock.now(),
+      );
       return storedStudent;
     },
   );

@@ -4,8 +4,8 @@ import { colors, page, textStyles } from "./theme.js";
 
 const SECTION_GAP = 22;
 const HEADING_HEIGHT = 26;
-const MASTHEAD_PADDING = 30;
-const MASTHEAD_TEXT_WIDTH = 350;
+const TITLE_HEADER_PADDING = 30;
+const TITLE_HEADER_TEXT_WIDTH = 350;
 
 /** Returns the top of the next `height` points, on a new page when they do not fit on this one. */
 export function allocateHeight(document, height) {
@@ -35,7 +35,7 @@ export function drawHeading(document, title, minContentHeight) {
   });
 }
 
-function drawBrandMotif(document, centerY) {
+function drawLogo(document, centerY) {
   document.save().translate(page.width - 86, centerY);
   document.rect(-92, -24, 150, 20).fill(colors.accent);
   document.rect(-58, 4, 150, 20).fill(colors.accent);
@@ -53,8 +53,8 @@ function drawBrandMotif(document, centerY) {
   document.restore();
 }
 
-export function drawMasthead(document, { reportName, className, details }) {
-  const width = MASTHEAD_TEXT_WIDTH;
+export function drawTitleHeader(document, { reportName, className, details }) {
+  const width = TITLE_HEADER_TEXT_WIDTH;
   const blocks = [
     layOutText(document, `Rostrum ${reportName}`.toUpperCase(), {
       ...textStyles.heading,
@@ -73,11 +73,11 @@ export function drawMasthead(document, { reportName, className, details }) {
       width,
     }),
   ];
-  const height = 2 * MASTHEAD_PADDING + sumBy(blocks, "height");
+  const height = 2 * TITLE_HEADER_PADDING + sumBy(blocks, "height");
 
   document.rect(0, 0, page.width, height).fill(colors.brand);
-  drawBrandMotif(document, height / 2);
-  document.y = MASTHEAD_PADDING;
+  drawLogo(document, height / 2);
+  document.y = TITLE_HEADER_PADDING;
   for (const block of blocks) {
     drawBlock(document, block, {
       x: page.left,

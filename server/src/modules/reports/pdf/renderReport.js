@@ -2,7 +2,7 @@ import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import { classReport } from "./classReport.js";
 import { formatDate, joinDetails } from "./format.js";
-import { drawMasthead, drawPageMargins } from "./pageFrame.js";
+import { drawTitleHeader, drawPageMargins } from "./pageFrame.js";
 import { sessionReport } from "./sessionReport.js";
 import { drawSummaryFigures } from "./summary.js";
 import { page } from "./theme.js";
@@ -27,7 +27,7 @@ export default function renderReport(report) {
     },
   });
 
-  drawMasthead(document, {
+  drawTitleHeader(document, {
     reportName,
     className,
     details: joinDetails(period, ...facts, term),
