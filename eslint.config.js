@@ -6,7 +6,7 @@ const TEST_FILES = ["**/test/**", "dev/jest/**"];
 
 // Expo's preset declares the browser's globals, which hide a missing import of `StyleSheet` or `Text`.
 const browserOnlyGlobals = Object.keys(globals.browser).filter(
-  (name) => !(name in globals.node) && name !== "requestAnimationFrame",
+  (name) => !(name in globals.node),
 );
 
 const productionImportPatterns = [
@@ -41,6 +41,7 @@ module.exports = defineConfig([
   {
     languageOptions: { ecmaVersion: "latest" },
     rules: {
+      curly: ["error", "multi-line", "consistent"],
       eqeqeq: "error",
       "no-empty": "error",
       "no-nested-ternary": "error",

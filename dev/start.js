@@ -32,8 +32,9 @@ const { lan: isLan } = parseArgs({
 const hostname = isLan ? getLanAddress() : "localhost";
 const serverUrl = `http://${hostname}:${SERVER_PORT}`;
 
-if (!existsSync("server/node_modules"))
+if (!existsSync("server/node_modules")) {
   exitWithMessage("Run `npm ci --prefix server` first.");
+}
 const { status } = spawnSync(
   process.execPath,
   ["dev/server/prepareDatabase.js"],

@@ -6,6 +6,7 @@ import {
 import EditQueueSync from "./components/attendance/EditQueueSync";
 import UpgradePrompt from "./components/billing/UpgradePrompt";
 import ClassSync from "./components/classes/ClassSync";
+import DownloadCleanup from "./components/reports/DownloadCleanup";
 import { locales } from "./locales";
 import { screens } from "./navigation/screens";
 
@@ -16,6 +17,7 @@ export default function App({ services }) {
     <AppRoot services={services}>
       <RootNavigator screens={screens}>
         <ClassSync />
+        <DownloadCleanup />
         <EditQueueSync />
         <UpgradePrompt />
       </RootNavigator>

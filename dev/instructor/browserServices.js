@@ -24,13 +24,19 @@ function pickFile() {
 
 async function downloadFile({ url, fileName, headers, onProgress }) {
   const response = await fetch(url, { headers });
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`Download failed with status ${response.status}.`);
+  }
   const blob = await response.blob();
   onProgress?.({ bytesWritten: blob.size, totalBytes: blob.size });
   const uri = URL.createObjectURL(blob);
   fileNamesByUri.set(uri, fileName);
   return uri;
+}
+
+function deleteDownloads() {
+  for (const uri of fileNamesByUri.keys()) URL.revokeObjectURL(uri);
+  fileNamesByUri.clear();
 }
 
 async function shareFile({ uri }) {
@@ -48,7 +54,7 @@ export function createBrowserServices() {
   return {
     ...createSharedBrowserServices(),
     DatePicker: BrowserDatePicker,
-    files: { pickFile, downloadFile },
+    files: { pickFile, downloadFile, deleteDownloads },
     sharing: { shareFile, shareText },
   };
 }

@@ -5,7 +5,9 @@ import {
   act,
   cleanup,
   configure,
+  fireEvent,
   render,
+  screen,
   waitFor,
 } from "@testing-library/react-native";
 import { startStubServer } from "../stub-server";
@@ -48,11 +50,12 @@ afterEach(async () => {
 
 function createSecureStorage(isSignedIn) {
   const values = new Map();
-  if (isSignedIn)
+  if (isSignedIn) {
     values.set(
       "credentials",
       JSON.stringify({ authToken: "test-token", account: testAccount }),
     );
+  }
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => values.set(key, value),
@@ -71,6 +74,7 @@ export async function renderApp(
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn() },
     useKeepAwake: jest.fn(),
     ...serviceOverrides,
+    files: { deleteDownloads: jest.fn(), ...serviceOverrides?.files },
   };
   await render(<App services={services} />);
   return services;
@@ -84,4 +88,11 @@ export async function emitEvent(resourceId, eventName, payload) {
 
 export function setOnline(isOnline) {
   return act(() => onlineManager.setOnline(isOnline));
+}
+
+/** Presses the control once it is shown and enabled. */
+export async function pressButton(name, role = "button") {
+  await fireEvent.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
 }

@@ -45,8 +45,9 @@ export function findOperation(method, pathname) {
   );
   const operation =
     candidates.find(({ path }) => path === pathname) ?? candidates[0];
-  if (!operation)
+  if (!operation) {
     throw new Error(`openapi.json has no route ${method} ${pathname}.`);
+  }
   return operation;
 }
 

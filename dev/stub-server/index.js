@@ -50,11 +50,13 @@ export async function startStubServer() {
       if (!incomingMessage.readableAborted) violations.push(error.message);
       return createErrorResponse(500, "internal_error");
     });
-    if (isDropped) serverResponse.destroy();
-    else
+    if (isDropped) {
+      serverResponse.destroy();
+    } else {
       serverResponse
         .writeHead(statusCode, { "content-type": "application/json" })
         .end(JSON.stringify(body));
+    }
   });
 
   const io = new Server(httpServer, {
@@ -66,6 +68,7 @@ export async function startStubServer() {
       socket.join(resourceId);
       acknowledge({ ok: true });
     });
+    socket.on("ping", (acknowledge) => acknowledge());
     socket.on("unsubscribe", ({ resourceId }) => socket.leave(resourceId));
   });
 

@@ -17,9 +17,11 @@ export default function BrowserScannerView({ onScan, onError }) {
   async function scanFile(file) {
     if (!file?.type.startsWith("image/")) return;
     const text = await decodeImage(file);
-    if (text === undefined)
+    if (text === undefined) {
       showToast("The image has no QR code.", { tone: "info" });
-    else onScan(text);
+    } else {
+      onScan(text);
+    }
   }
 
   const handlePaste = useEffectEvent((event) =>

@@ -5,8 +5,9 @@ import {
 } from "./simulatedPermission";
 
 async function requestPermission() {
-  if (getSimulatedPermission() === "denied" && confirm("Allow the camera?"))
+  if (getSimulatedPermission() === "denied" && confirm("Allow the camera?")) {
     setSimulatedPermission("granted");
+  }
   return getSimulatedPermission();
 }
 

@@ -56,8 +56,8 @@ function toApiError({ response, config, message }) {
   });
 }
 
-function handleResponse({ data }) {
-  if (data?.serverTime) recordServerTime(data.serverTime);
+function handleResponse({ data, config }) {
+  if (data?.serverTime) recordServerTime(data.serverTime, config.sentAtMs);
   return data;
 }
 
@@ -76,8 +76,9 @@ async function handleFailure(axiosError) {
   throw error;
 }
 
-// Without a body, axios would send a form content type, which the server refuses.
 http.interceptors.request.use((config) => {
+  config.sentAtMs = Date.now();
+  // Without a body, axios would send a form content type, which the server refuses.
   if (config.data === undefined) config.headers.setContentType(false);
   return config;
 });

@@ -1,5 +1,6 @@
 export { clearAccountStorage, getAccountStorageKey } from "./accountStorage";
 export { monitorConnectivity } from "./connectivity";
+export { useCreateOrUpdate } from "./hooks/useCreateOrUpdate";
 export { useGeneratedId } from "./hooks/useGeneratedId";
 export { useIdempotentCreate } from "./hooks/useIdempotentCreate";
 export * from "./hooks/useRealtime";

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient } from "@tanstack/react-query";
+import { hashKey, QueryCache, QueryClient } from "@tanstack/react-query";
 import { clearAccountStorage, getAccountStorageKey } from "./accountStorage";
 import { chunkedStorage } from "./chunkedStorage";
 
@@ -26,7 +26,15 @@ export function createQueryClient(accountId) {
     refetchOnRestore: "always",
   });
 
+  /** Drops the stored copy of a resource, and of those under its key, once the account cannot read it. */
+  function handleQueryError(error, { queryKey }) {
+    if (error.status !== 404) return;
+    const keyPrefix = hashKey(queryKey).slice(0, -"]".length);
+    clearAccountStorage(accountId, `${CACHE_NAME}-${keyPrefix}`);
+  }
+
   return new QueryClient({
+    queryCache: new QueryCache({ onError: handleQueryError }),
     defaultOptions: {
       queries: {
         persister: persister.persisterFn,

@@ -1,7 +1,11 @@
+import debounce from "lodash/debounce";
 import { io } from "socket.io-client";
-import { refreshConnectivity } from "./connectivity";
+import { refreshConnectivity, subscribeToNetworkChanges } from "./connectivity";
 
 const RETRY_DELAY_MS = 2000;
+const PING_TIMEOUT_MS = 2000;
+// A live run sends a heartbeat every 2 s.
+const HEARTBEAT_TIMEOUT_MS = 3000;
 
 /** Returns a socket that reconnects by itself and restores its subscriptions on every connection. */
 export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
@@ -16,6 +20,19 @@ export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
   const subscriptions = new Set();
   let retryTimer;
   let isDisconnected = false;
+  let unsubscribeFromNetwork;
+
+  /** After a network handover a dead socket looks connected for up to 45 s; closing it starts a reconnection. */
+  function verifyConnection() {
+    if (!socket.connected) return;
+    const { engine } = socket.io;
+    socket.timeout(PING_TIMEOUT_MS).emit("ping", (error) => {
+      if (error) engine.close();
+    });
+  }
+
+  const scheduleVerification = debounce(verifyConnection, HEARTBEAT_TIMEOUT_MS);
+  socket.on("run:heartbeat", scheduleVerification);
 
   function scheduleRetry(callback) {
     clearTimeout(retryTimer);
@@ -41,8 +58,9 @@ export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
     const isShared = [...subscriptions].some(
       (other) => other.resourceId === resourceId,
     );
-    if (!isShared && socket.connected)
+    if (!isShared && socket.connected) {
       socket.emit("unsubscribe", { resourceType, resourceId });
+    }
   }
 
   socket.on("connect", () => {
@@ -54,9 +72,11 @@ export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
   // Socket.IO does not reconnect after the server closes or refuses the connection.
   socket.on("disconnect", (reason) => {
     isDisconnected = true;
-    if (reason === "io server disconnect")
+    if (reason === "io server disconnect") {
       scheduleRetry(() => socket.connect());
-    else refreshConnectivity();
+    } else {
+      refreshConnectivity();
+    }
   });
   socket.on("connect_error", (error) => {
     isDisconnected = true;
@@ -73,8 +93,13 @@ export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
       sendSubscription(subscription);
       return () => removeSubscription(subscription);
     },
-    connect: () => socket.connect(),
+    connect() {
+      unsubscribeFromNetwork = subscribeToNetworkChanges(verifyConnection);
+      socket.connect();
+    },
     disconnect() {
+      unsubscribeFromNetwork?.();
+      scheduleVerification.cancel();
       clearTimeout(retryTimer);
       socket.disconnect();
     },

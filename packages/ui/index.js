@@ -53,6 +53,8 @@ export { default as VirtualList } from "./components/VirtualList";
 export { ATTENDANCE_STATUSES } from "./constants/attendanceStatuses";
 export { fontAssets } from "./constants/fontAssets";
 export { theme } from "./constants/theme";
+export * from "./constants/time";
+export { useAndroidBack } from "./hooks/useAndroidBack";
 export { useAnnouncement } from "./hooks/useAnnouncement";
 export { useDiscardConfirmation } from "./hooks/useDiscardConfirmation";
 export { useForm } from "./hooks/useForm";

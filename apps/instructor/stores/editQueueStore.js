@@ -12,7 +12,7 @@ export const useEditQueueStore = create(() => ({ accountId: null, edits: [] }));
 
 let previousOperation = Promise.resolve();
 
-/** Serializes storage access, so that a write cannot overtake the load or another write. */
+/** Serializes storage access, so that a write cannot run before the load or an earlier write. */
 function runInOrder(operation) {
   const result = previousOperation.then(operation);
   previousOperation = Promise.allSettled([result]);

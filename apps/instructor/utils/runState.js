@@ -89,8 +89,9 @@ export function describeStudentResult({
   if (excused) return t("common:status.excused");
   if (responseCount === null) return t("runs:results.notTaken");
   if (responseCount === 0) return t("answers:noAnswers");
-  if (scoredCount === 0)
+  if (scoredCount === 0) {
     return t("answers:answerCount", { count: responseCount });
+  }
   return t("runs:results.correctOf", {
     correct: correctCount,
     total: scoredCount,

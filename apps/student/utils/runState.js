@@ -1,7 +1,4 @@
-import { joinDetails } from "@rostrum/ui";
-import { t } from "i18next";
-
-const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from "@rostrum/ui";
 
 // Assumed for a run that is known only from an event, until the screen has fetched them.
 const DEFAULT_OWN_STATE = {
@@ -71,12 +68,5 @@ export function hasUnstartedQuestion(run) {
     run.pacing === "self_paced" &&
     run.endedAt === null &&
     run.startedCount < run.questionCount
-  );
-}
-
-export function describeActivity({ kind, questionCount }) {
-  return joinDetails(
-    t(`common:activityKind.${kind}`),
-    t("common:questionCount", { count: questionCount }),
   );
 }

@@ -53,8 +53,9 @@ function createRecord(session, student) {
 function chooseAnswer(question, student, randomKey) {
   const isCorrect =
     getRandomFraction("correct", randomKey) < student.correctRate;
-  if (question.type === "rating")
+  if (question.type === "rating") {
     return { rating: pickRandomItem([2, 3, 4, 4, 4, 5, 5], randomKey) };
+  }
   if (question.type === "short_text") {
     return {
       text: isCorrect

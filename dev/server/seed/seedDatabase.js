@@ -72,10 +72,11 @@ async function publishActivity(
   { questions: questionBodies, tags, ...fields },
 ) {
   const questions = [];
-  for (const body of questionBodies)
+  for (const body of questionBodies) {
     questions.push(
       await requestJson(app, owner, "POST /questions", { ...body, tags }),
     );
+  }
   const activity = await requestJson(app, owner, "POST /activities", {
     ...fields,
     questionIds: questions.map(({ id }) => id),
@@ -121,10 +122,11 @@ async function seedCourse(app, course, { owner, people, termStart }) {
   );
 
   const activities = [];
-  for (const activity of course.activities)
+  for (const activity of course.activities) {
     activities.push(
       await publishActivity(app, owner, { ...activity, classId }),
     );
+  }
 
   const students = roster.filter((student) => student.accountId);
   for (const [index, startedAt] of listMeetingTimes(
@@ -161,8 +163,9 @@ async function seedCommunity(app, reader) {
     "GET /community/posts",
   );
   for (const [index, post] of posts.entries()) {
-    for (const author of authors.slice(index))
+    for (const author of authors.slice(index)) {
       await requestJson(app, author, `PUT /community/posts/${post.id}/like`);
+    }
   }
   await requestJson(
     app,
@@ -204,7 +207,8 @@ export async function seedDatabase(app) {
     }));
   await insertRows(app, "accounts", accountRows);
 
-  for (const course of COURSES)
+  for (const course of COURSES) {
     await seedCourse(app, course, { owner, people, termStart });
+  }
   await seedCommunity(app, owner);
 }

@@ -1,5 +1,6 @@
 import { useServerTime } from "@rostrum/api";
 import {
+  MS_PER_SECOND,
   showErrorToast,
   showToast,
   Text,
@@ -11,7 +12,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRequestResetCode } from "../hooks/useAuth";
 
-const MS_PER_SECOND = 1000;
 // A new code replaces the previous one, so the first email gets time to arrive.
 const COOLDOWN_MS = 60 * MS_PER_SECOND;
 

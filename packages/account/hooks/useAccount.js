@@ -12,7 +12,7 @@ import { useSignedInAccount } from "./useSignedInAccount";
 
 const ACCOUNT_KEY = ["account", "profile"];
 
-/** Keeps the stored account in step with the server, where the other app can rename it too. */
+/** Synchronizes the stored account with the server, where the other app can rename it too. */
 export function useAccountSync() {
   const { secureStorage } = useServices();
   const { data: account } = useQuery({

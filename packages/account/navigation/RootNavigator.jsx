@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { theme } from "@rostrum/ui";
 import { useAccountSync } from "../hooks/useAccount";
 import { useSignedInAccount } from "../hooks/useSignedInAccount";
+import { overrideStackRouter } from "./overrideStackRouter";
 import { authScreens } from "./screens";
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +27,10 @@ export default function RootNavigator({ screens, children }) {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        UNSTABLE_router={overrideStackRouter}
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries(isSignedIn ? screens : authScreens).map(
           ([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

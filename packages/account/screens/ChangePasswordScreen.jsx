@@ -30,7 +30,7 @@ export default function ChangePasswordScreen({ navigation }) {
     async onSubmit(values) {
       await changeMutation.mutateAsync(values);
       showToast(t("changePassword.done"));
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     },
   });
 

@@ -19,7 +19,7 @@ export default function EditNameScreen({ navigation }) {
     async onSubmit(values) {
       await updateMutation.mutateAsync(values);
       showToast(t("editName.done"));
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     },
   });
 

@@ -79,8 +79,9 @@ test("ten rosters of 3,000 maximum-length names stay below Android's row limit p
     name: "欧".repeat(200),
     externalId: String(index).padStart(254, "0"),
   }));
-  for (const classIndex of times(10))
+  for (const classIndex of times(10)) {
     await cacheQuery("first", ["classes", classIndex], roster);
+  }
 
   const byteCounts = (await readStoredValues()).map((value) =>
     Buffer.byteLength(value),
@@ -103,4 +104,16 @@ test("chunkedStorage never splits a surrogate pair", async () => {
   expect(
     (await readStoredValues()).map((chunk) => chunk.isWellFormed()),
   ).toEqual([true, true, true]);
+});
+
+test("a 404 for a class removes its stored roster", async () => {
+  await cacheQuery("first", ["classes", "class-id", "students"], ["Amara"]);
+
+  await expect(
+    fetchWithNewClient("first", ["classes", "class-id"], () =>
+      Promise.reject({ status: 404 }),
+    ),
+  ).rejects.toEqual({ status: 404 });
+
+  await waitFor(async () => expect(await readStoredValues()).toEqual([]));
 });

@@ -9,13 +9,17 @@ import Badge from "../components/Badge";
 export default function AnswerVerdict({ question, response }) {
   const { t } = useTranslation("answers");
 
-  if (question.voided)
+  if (question.voided) {
     return <Badge tone="excused" icon={Ban} label={t("voided")} />;
-  if (!response)
+  }
+  if (!response) {
     return <Badge tone="warning" icon={Minus} label={t("unanswered")} />;
-  if (response.isCorrect === true)
+  }
+  if (response.isCorrect === true) {
     return <Badge tone="success" icon={Check} label={t("correct")} />;
-  if (response.isCorrect === false)
+  }
+  if (response.isCorrect === false) {
     return <Badge tone="danger" icon={X} label={t("incorrect")} />;
+  }
   return null;
 }

@@ -20,8 +20,9 @@ export default function Distribution({
 }) {
   const { t } = useTranslation("answers");
   const { distribution, previousDistribution, roundNumber } = question;
-  if (distribution.isWithheld)
+  if (distribution.isWithheld) {
     return <Notice icon={EyeOff} message={t("withheld")} />;
+  }
 
   const isComparison = previousDistribution?.isWithheld === false;
   const distributions = isComparison

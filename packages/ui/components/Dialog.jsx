@@ -1,14 +1,13 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   ScrollView,
   StyleSheet,
   View,
 } from "react-native";
 import { theme } from "../constants/theme";
+import { useAndroidBack } from "../hooks/useAndroidBack";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { closeDialog } from "../stores/dialogStore";
 import { normalizeSearchText } from "../utils/search";
@@ -20,8 +19,6 @@ import Text from "./Text";
 
 function handleCancel() {
   closeDialog(false);
-  // Tells BackHandler that the event is handled.
-  return true;
 }
 
 export default function Dialog({
@@ -37,14 +34,7 @@ export default function Dialog({
   const inputLabel = t("typeToConfirm", { text: requiredText });
   useAnnouncement(`${title} ${message}`);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      handleCancel,
-    );
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(handleCancel);
 
   return (
     <KeyboardAvoidingView

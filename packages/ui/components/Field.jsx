@@ -1,12 +1,15 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { StyleSheet, View } from "react-native";
 import { theme } from "../constants/theme";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 
 /** Puts `label` above any control, and `error` or `hint` below it. */
 export default function Field({ label, labelAction, hint, error, children }) {
+  useAnnouncement(error);
+
   return (
     <View style={styles.field}>
       {Boolean(label) && (

@@ -6,6 +6,9 @@ import { theme } from "../constants/theme";
 import { PaletteContext } from "../hooks/usePalette";
 import Text from "./Text";
 
+// The library calls `onClose` before its Modal unmounts, and iOS dismisses a modal asynchronously.
+const MODAL_DISMISSAL_MS = 100;
+
 // iOS cannot present two modals, so opening a sheet closes the open one first.
 const closersByOpenSheet = new Map();
 
@@ -49,10 +52,9 @@ export default function Sheet({
 
   const markClosed = useCallback(() => {
     closersByOpenSheet.delete(actionSheetRef);
-    // The library calls `onClose` before its Modal unmounts.
     closeResolversRef.current
       .splice(0)
-      .forEach((resolve) => requestAnimationFrame(resolve));
+      .forEach((resolve) => setTimeout(resolve, MODAL_DISMISSAL_MS));
   }, []);
 
   useEffect(() => markClosed, [markClosed]);

@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import memoize from "lodash/memoize";
+import { MS_PER_MINUTE } from "../constants/time";
 
 const MISSING_VALUE = "–";
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -60,8 +60,9 @@ export function formatDate(time, style, timeZone) {
 export function formatRelativeTime(time, nowMs = Date.now()) {
   const elapsedMinutes = Math.floor((nowMs - new Date(time)) / MS_PER_MINUTE);
   if (elapsedMinutes < 1) return t("common:time.justNow");
-  if (elapsedMinutes < MINUTES_PER_HOUR)
+  if (elapsedMinutes < MINUTES_PER_HOUR) {
     return t("common:time.minutesAgo", { count: elapsedMinutes });
+  }
   if (elapsedMinutes < MINUTES_PER_DAY) {
     return t("common:time.hoursAgo", {
       count: Math.floor(elapsedMinutes / MINUTES_PER_HOUR),
@@ -78,4 +79,12 @@ export function joinDetails(...parts) {
 /** Returns "A" for `index` 0. */
 export function formatChoiceLetter(index) {
   return String.fromCharCode("A".charCodeAt(0) + index);
+}
+
+/** Returns, for example, "Quiz · 5 questions". */
+export function describeActivity(kind, questionCount) {
+  return joinDetails(
+    t(`common:activityKind.${kind}`),
+    t("common:questionCount", { count: questionCount }),
+  );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useGeneratedId } from "@rostrum/api";
 import {
   Field,
   FormScreen,
@@ -25,11 +24,10 @@ const KINDS = ["quiz", "poll"];
 export default function ActivityForm({ activity, defaultClassId, header }) {
   const { t } = useTranslation("activities");
   const navigation = useNavigation();
-  const id = useGeneratedId();
-  const saving = useSaveActivity(activity?.id);
+  const saveMutation = useSaveActivity(activity?.id);
 
   async function createDraft(values) {
-    await saving.mutateAsync({ ...getActivityBody(values), id });
+    const { id } = await saveMutation.mutateAsync(getActivityBody(values));
     navigation.replace("Activity", { activityId: id });
     showToast(t("editor.draftSaved"));
   }
@@ -37,7 +35,7 @@ export default function ActivityForm({ activity, defaultClassId, header }) {
   async function saveChanges(values) {
     const withdrawsPost = activity.postId !== null && !values.isPublic;
     if (withdrawsPost && !(await confirmWithdrawal())) return;
-    await saving.mutateAsync(getActivityBody(values));
+    await saveMutation.mutateAsync(getActivityBody(values));
     navigation.goBack();
     showToast(t("editor.saved"));
   }

@@ -1,9 +1,9 @@
+import { describeActivity } from "@rostrum/ui";
 import Check from "lucide-react-native/icons/check";
 import Flag from "lucide-react-native/icons/flag";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
-import { describeActivity } from "../../utils/activities/describeActivity";
 import CardHeading from "../library/CardHeading";
 
 const BADGES_BY_STATE = {

@@ -24,8 +24,8 @@ export default function ActivityMenu({ activity }) {
   const navigation = useNavigation();
   const menuRef = useRef(null);
   const classSheetRef = useRef(null);
-  const duplication = useDuplicateActivity(activity.id);
-  const deletion = useDeleteActivity();
+  const duplicateMutation = useDuplicateActivity(activity.id);
+  const deleteMutation = useDeleteActivity();
 
   function handleDuplicated(copy) {
     navigation.push("Activity", { activityId: copy.id });
@@ -46,11 +46,12 @@ export default function ActivityMenu({ activity }) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (isConfirmed)
-      deletion.mutate(activity.id, {
+    if (isConfirmed) {
+      deleteMutation.mutate(activity.id, {
         onSuccess: handleDeleted,
         onError: showErrorToast,
       });
+    }
   }
 
   return (
@@ -92,7 +93,7 @@ export default function ActivityMenu({ activity }) {
         title={t("duplication.action")}
         message={t("duplication.message")}
         onSelect={(classId) =>
-          duplication.mutate(
+          duplicateMutation.mutate(
             { classId },
             { onSuccess: handleDuplicated, onError: showErrorToast },
           )

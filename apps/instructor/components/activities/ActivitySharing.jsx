@@ -19,7 +19,7 @@ import CategorySheet from "../community/CategorySheet";
 export default function ActivitySharing({ activity, isListed }) {
   const { t } = useTranslation("activities");
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const { serverUrl, sharing } = useServices();
   const categorySheetRef = useRef(null);
   const { publishPost, withdrawPost } = usePostPublishing();
   const { id: activityId, postId, category, title } = activity;
@@ -30,7 +30,7 @@ export default function ActivitySharing({ activity, isListed }) {
   const managesPost = isOwner && postId !== null;
 
   function shareLink() {
-    const link = `rostrum-student://activities/${activityId}`;
+    const link = `${serverUrl}/activities/${activityId}`;
     sharing
       .shareText(t("sharing.linkMessage", { title, link }))
       .catch(showErrorToast);

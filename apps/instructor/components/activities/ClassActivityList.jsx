@@ -4,6 +4,7 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { useClassActivities } from "../../hooks/library/useActivities";
+import { canEditClass } from "../../utils/classes/canEditClass";
 import ClassRuns from "../runs/ClassRuns";
 import ActivityCard from "./ActivityCard";
 
@@ -12,7 +13,7 @@ export default function ClassActivityList({ classRecord, header }) {
   const { t } = useTranslation("activities");
   const navigation = useNavigation();
   const query = useClassActivities(classRecord.id);
-  const canCreate = classRecord.role === "owner" && !classRecord.archived;
+  const canCreate = canEditClass(classRecord);
   const createAction = canCreate && {
     label: t("new"),
     icon: Plus,

@@ -13,13 +13,13 @@ export default function PublishButton({ activity }) {
   const { t } = useTranslation("activities");
   const navigation = useNavigation();
   const sheetRef = useRef(null);
-  const publication = usePublishActivity(activity.id);
+  const publishMutation = usePublishActivity(activity.id);
   const { id: activityId, classId, className, visibility } = activity;
 
   async function publishActivity({ opensNow }) {
     if (visibility === "public" && !(await confirmPublicKeys())) return;
     try {
-      await publication.mutateAsync();
+      await publishMutation.mutateAsync();
     } catch (error) {
       showErrorToast(error);
       return;
@@ -29,8 +29,9 @@ export default function PublishButton({ activity }) {
         ? t("publishing.done", { className })
         : t("community:publishing.done"),
     );
-    if (opensNow)
+    if (opensNow) {
       navigation.navigate("RunLaunch", { activityId, pacing: "self_paced" });
+    }
   }
 
   function handlePress() {
@@ -55,7 +56,7 @@ export default function PublishButton({ activity }) {
       <Button
         icon={Send}
         label={t("publishing.action")}
-        isLoading={publication.isPending}
+        isLoading={publishMutation.isPending}
         onPress={handlePress}
       />
       <MenuSheet

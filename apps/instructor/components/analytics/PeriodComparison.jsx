@@ -16,7 +16,7 @@ export default function PeriodComparison({
     if (current[name] === null || previous[name] === null) return null;
     // The difference of the rounded values, so that it agrees with the two figures next to it.
     const change = Math.round(current[name]) - Math.round(previous[name]);
-    if (change > 0)
+    if (change > 0) {
       return (
         <Badge
           tone="success"
@@ -24,7 +24,8 @@ export default function PeriodComparison({
           label={t("insights.increase", { count: change })}
         />
       );
-    if (change < 0)
+    }
+    if (change < 0) {
       return (
         <Badge
           tone="danger"
@@ -32,6 +33,7 @@ export default function PeriodComparison({
           label={t("insights.decrease", { count: -change })}
         />
       );
+    }
     return <Badge icon={Minus} label={t("insights.noChange")} />;
   }
 

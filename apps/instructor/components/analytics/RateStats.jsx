@@ -8,7 +8,7 @@ export default function RateStats({ figures }) {
     <StatRow
       stats={METRICS.map(({ name, formatValue }) => ({
         label: t(`metrics.${name}`),
-        value: formatValue(figures[name]),
+        value: formatValue(figures?.[name] ?? null),
       }))}
     />
   );

@@ -80,7 +80,7 @@ export default function AttendanceList({
       header={
         <>
           <EditQueueNotice />
-          {header}
+          {!isSearching && header}
           {records.length > 0 && (
             <>
               <SearchField

@@ -22,8 +22,9 @@ import { queueManualMark } from "../../hooks/attendance/useAttendance";
 function describeRecord(t, record, timeZone) {
   if (record.note) return record.note;
   if (record.method === "manual") return t("source.manual");
-  if (record.checkedInAt)
+  if (record.checkedInAt) {
     return formatDate(record.checkedInAt, "time", timeZone);
+  }
   return record.status ? t("source.none") : record.externalId;
 }
 

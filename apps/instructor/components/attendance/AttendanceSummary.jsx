@@ -1,15 +1,8 @@
-import {
-  Card,
-  formatPercent,
-  formatScore,
-  joinDetails,
-  StatRow,
-  Text,
-  theme,
-} from "@rostrum/ui";
+import { Card, joinDetails, Text, theme } from "@rostrum/ui";
 import countBy from "lodash/countBy";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import RateStats from "../analytics/RateStats";
 
 const COLORS_BY_STATUS = {
   present: theme.colors.success,
@@ -35,22 +28,7 @@ export default function AttendanceSummary({ records, methodTotals, rates }) {
 
   return (
     <Card>
-      <StatRow
-        stats={[
-          {
-            label: t("summary.attendance"),
-            value: formatPercent(rates?.attendanceRate ?? null),
-          },
-          {
-            label: t("summary.participation"),
-            value: formatPercent(rates?.participationRate ?? null),
-          },
-          {
-            label: t("summary.averageScore"),
-            value: formatScore(rates?.averageScore ?? null),
-          },
-        ]}
-      />
+      <RateStats figures={rates} />
       <View aria-hidden style={styles.bar}>
         {segments.map(({ status, color, count }) => (
           <View

@@ -6,6 +6,7 @@ import {
   formatPercent,
   Icon,
   joinDetails,
+  MS_PER_DAY,
   ProgressBar,
   Row,
   Text,
@@ -14,8 +15,6 @@ import { t } from "i18next";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import ClassBadges from "./ClassBadges";
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 function formatLastSession({ lastSessionAt, timeZone }) {
   if (!lastSessionAt) return t("classes:card.noSessions");

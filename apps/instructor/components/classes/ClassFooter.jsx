@@ -11,7 +11,7 @@ export default function ClassFooter({ classRecord }) {
   const { t } = useTranslation("classes");
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const unarchiving = useUnarchiveClass(classRecord);
+  const unarchiveMutation = useUnarchiveClass(classRecord);
   const { id, archived, role, liveSession } = classRecord;
 
   if (archived) {
@@ -20,8 +20,8 @@ export default function ClassFooter({ classRecord }) {
         <Button
           icon={ArchiveRestore}
           label={t("restore.action")}
-          isLoading={unarchiving.isPending}
-          onPress={unarchiving.runAction}
+          isLoading={unarchiveMutation.isPending}
+          onPress={unarchiveMutation.runAction}
         />
       )
     );

@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import {
   defineRequiredText,
   defineText,
-  Field,
   FormScreen,
   Notice,
-  SegmentedControl,
   showToast,
   StackHeader,
   TextField,
@@ -17,8 +15,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { useSaveClass } from "../../hooks/classes/useClassActions";
-
-const MODES = ["in_class", "online", "hybrid"];
+import ModeField from "../sessions/ModeField";
 
 const validationSchema = object({
   name: defineRequiredText(200, () => translate("classes:editor.nameRequired")),
@@ -50,7 +47,7 @@ export default function ClassForm({ classRecord, canDiscard, children }) {
       else navigation.replace("Class", { classId: id });
     },
   });
-  const { defaultMode, timeZone } = form.values;
+  const { timeZone } = form.values;
 
   return (
     <FormScreen
@@ -81,20 +78,7 @@ export default function ClassForm({ classRecord, canDiscard, children }) {
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <Field
-        label={t("editor.mode")}
-        hint={t(`editor.modeHint.${defaultMode}`)}
-      >
-        <SegmentedControl
-          label={t("editor.mode")}
-          options={MODES.map((mode) => ({
-            value: mode,
-            label: t(`common:mode.${mode}`),
-          }))}
-          value={defaultMode}
-          onChange={(mode) => form.setFieldValue("defaultMode", mode)}
-        />
-      </Field>
+      <ModeField name="defaultMode" label={t("editor.mode")} />
       {timeZone !== deviceTimeZone && (
         <Notice
           icon={Globe}

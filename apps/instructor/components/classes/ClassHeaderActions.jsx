@@ -17,8 +17,8 @@ export default function ClassHeaderActions({ classRecord }) {
   const { t } = useTranslation("classes");
   const navigation = useNavigation();
   const menuRef = useRef(null);
-  const deletion = useDeleteClass(classRecord);
-  const leaving = useLeaveClass(classRecord);
+  const deleteMutation = useDeleteClass(classRecord);
+  const leaveMutation = useLeaveClass(classRecord);
   const isOwner = classRecord.role === "owner";
   const openScreen = (routeName) =>
     navigation.navigate(routeName, { classId: classRecord.id });
@@ -44,13 +44,13 @@ export default function ClassHeaderActions({ classRecord }) {
         icon: Trash,
         label: t("delete.action"),
         isDestructive: true,
-        onPress: deletion.runAction,
+        onPress: deleteMutation.runAction,
       },
     !isOwner && {
       icon: LogOut,
       label: t("staff:leave.action"),
       isDestructive: true,
-      onPress: leaving.runAction,
+      onPress: leaveMutation.runAction,
     },
   ];
 

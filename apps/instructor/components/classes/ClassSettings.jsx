@@ -15,32 +15,32 @@ import ClassForm from "./ClassForm";
 /** The form of an existing class, with its code and its archive and delete actions. */
 export default function ClassSettings({ classRecord }) {
   const { t } = useTranslation("classes");
-  const regeneration = useRegenerateJoinCode(classRecord);
-  const archiving = useArchiveClass(classRecord);
-  const deletion = useDeleteClass(classRecord);
+  const regenerateMutation = useRegenerateJoinCode(classRecord);
+  const archiveMutation = useArchiveClass(classRecord);
+  const deleteMutation = useDeleteClass(classRecord);
 
   return (
     <ClassForm
       classRecord={classRecord}
-      canDiscard={archiving.isPending || deletion.isPending}
+      canDiscard={archiveMutation.isPending || deleteMutation.isPending}
     >
       <ClassCodeCard classRecord={classRecord} />
       <ListGroup>
         <ActionRow
           icon={RefreshCw}
           title={t("regenerate.action")}
-          action={regeneration}
+          action={regenerateMutation}
         />
         <ActionRow
           icon={Archive}
           title={t("archive.action")}
-          action={archiving}
+          action={archiveMutation}
         />
         <ActionRow
           icon={Trash}
           title={t("delete.action")}
           color="danger"
-          action={deletion}
+          action={deleteMutation}
         />
       </ListGroup>
     </ClassForm>

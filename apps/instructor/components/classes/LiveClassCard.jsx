@@ -5,6 +5,7 @@ import {
   Card,
   formatNumber,
   Icon,
+  MS_PER_MINUTE,
   ProgressBar,
   Row,
   Text,
@@ -16,8 +17,6 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
-const MS_PER_MINUTE = 60_000;
 
 export default function LiveClassCard({ classRecord }) {
   const { t } = useTranslation("classes");

@@ -30,7 +30,7 @@ export default function CommentList({ post, header }) {
   const reportSheetRef = useRef(null);
   const [menuComment, setMenuComment] = useState(null);
   const query = useComments(post.id);
-  const deletion = useDeleteComment(post.id);
+  const deleteMutation = useDeleteComment(post.id);
   const confirmBlock = useBlockConfirmation();
 
   function openMenu(comment) {
@@ -46,7 +46,7 @@ export default function CommentList({ post, header }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deletion.mutate(menuComment.id, {
+    deleteMutation.mutate(menuComment.id, {
       onSuccess: () => showToast(t("comments.deleted")),
       onError: showErrorToast,
     });

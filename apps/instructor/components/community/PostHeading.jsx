@@ -1,5 +1,5 @@
+import { describeActivity } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
-import { describeActivity } from "../../utils/activities/describeActivity";
 import CardHeading from "../library/CardHeading";
 
 export default function PostHeading({ post }) {

@@ -13,12 +13,12 @@ export default function PostImportActions({ post, selectedIds }) {
   const { t } = useTranslation("community");
   const navigation = useNavigation();
   const classSheetRef = useRef(null);
-  const importing = useImportPost(post.id);
-  const drafting = useCreateActivityFromPost(post.id);
+  const importMutation = useImportPost(post.id);
+  const createDraftMutation = useCreateActivityFromPost(post.id);
   const isImported = post.questions.every((question) => question.isImported);
 
   function importSelection() {
-    importing.mutate(selectedIds, {
+    importMutation.mutate(selectedIds, {
       onSuccess: ({ items }) =>
         showToast(t("post.imported", { count: items.length })),
       onError: showErrorToast,
@@ -26,7 +26,7 @@ export default function PostImportActions({ post, selectedIds }) {
   }
 
   function createDraft(classId) {
-    drafting.mutate(classId, {
+    createDraftMutation.mutate(classId, {
       onSuccess(activity) {
         navigation.navigate("Activity", { activityId: activity.id });
         showToast(t("activities:editor.draftSaved"));
@@ -42,13 +42,13 @@ export default function PostImportActions({ post, selectedIds }) {
           icon={isImported ? Check : undefined}
           label={isImported ? t("post.inBank") : t("post.import")}
           isDisabled={selectedIds.length === 0}
-          isLoading={importing.isPending}
+          isLoading={importMutation.isPending}
           onPress={importSelection}
         />
         <Button
           variant="secondary"
           label={t("post.use")}
-          isLoading={drafting.isPending}
+          isLoading={createDraftMutation.isPending}
           onPress={() => classSheetRef.current.open()}
         />
       </ButtonRow>

@@ -33,7 +33,7 @@ function ProfileCount({ count, label, onPress }) {
 
 function FollowButton({ profile }) {
   const { t } = useTranslation("community");
-  const following = useSetFollow(profile.id);
+  const followMutation = useSetFollow(profile.id);
   const appearance = profile.isFollowed
     ? { variant: "secondary", icon: UserCheck, label: t("profile.unfollow") }
     : { icon: UserPlus, label: t("profile.follow") };
@@ -41,8 +41,8 @@ function FollowButton({ profile }) {
   return (
     <Button
       {...appearance}
-      isLoading={following.isPending}
-      onPress={() => following.mutate(!profile.isFollowed)}
+      isLoading={followMutation.isPending}
+      onPress={() => followMutation.mutate(!profile.isFollowed)}
     />
   );
 }

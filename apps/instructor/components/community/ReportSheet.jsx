@@ -7,7 +7,7 @@ const REASONS = ["spam", "abuse", "copyright", "privacy", "other"];
 /** Reports the post `postId` or the comment `commentId`. */
 export default function ReportSheet({ ref, postId, commentId }) {
   const { t } = useTranslation("community");
-  const reporting = useReportContent();
+  const reportMutation = useReportContent();
 
   return (
     <MenuSheet
@@ -16,7 +16,7 @@ export default function ReportSheet({ ref, postId, commentId }) {
       message={t("report.message")}
       items={REASONS.map((reason) => ({
         label: t(`report.reasons.${reason}`),
-        onPress: () => reporting.mutate({ postId, commentId, reason }),
+        onPress: () => reportMutation.mutate({ postId, commentId, reason }),
       }))}
     />
   );

@@ -11,7 +11,11 @@ export default function PagedList({ query, footer, ...listProps }) {
   }
 
   const spinner = query.isFetchingNextPage && (
-    <ActivityIndicator aria-label={t("loading")} color={theme.colors.brand} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t("loading")}
+      color={theme.colors.brand}
+    />
   );
 
   return (

@@ -42,12 +42,15 @@ export default function AnswerPreview({ question }) {
   const { t } = useTranslation("questions");
   const { type, choices, correct, acceptedAnswers } = question;
 
-  if (type === "rating")
+  if (type === "rating") {
     return <Text variant="caption">{t("preview.rating")}</Text>;
-  if (acceptedAnswers)
+  }
+  if (acceptedAnswers) {
     return <AnswerRow text={joinDetails(...acceptedAnswers)} isCorrect />;
-  if (type === "short_text")
+  }
+  if (type === "short_text") {
     return <Text variant="caption">{t("preview.openAnswer")}</Text>;
+  }
 
   return (
     <View style={styles.choices}>

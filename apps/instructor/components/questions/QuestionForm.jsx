@@ -1,4 +1,3 @@
-import { useGeneratedId } from "@rostrum/api";
 import { FormScreen, Notice, showToast, TextField, useForm } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import { useSaveQuestion } from "../../hooks/library/useQuestions";
@@ -17,14 +16,13 @@ import TagsField from "./TagsField";
 /** Edits `question`, or creates one when it is undefined. `onSaved` receives the stored question. */
 export default function QuestionForm({ question, header, onSaved }) {
   const { t } = useTranslation("questions");
-  const id = useGeneratedId();
-  const saving = useSaveQuestion(question?.id);
+  const saveMutation = useSaveQuestion(question?.id);
   const form = useForm({
     initialValues: getQuestionFormValues(question),
     validationSchema: questionFormSchema,
     async onSubmit(values) {
       const body = getQuestionBody(values);
-      onSaved(await saving.mutateAsync(question ? body : { ...body, id }));
+      onSaved(await saveMutation.mutateAsync(body));
       showToast(t("editor.saved"));
     },
   });

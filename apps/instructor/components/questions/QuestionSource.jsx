@@ -9,8 +9,9 @@ export default function QuestionSource({ question }) {
   const navigation = useNavigation();
   const { sourcePostId, sourcePost } = question;
 
-  if (sourcePost === null)
+  if (sourcePost === null) {
     return <Notice icon={Users} message={t("source.unavailable")} />;
+  }
 
   return (
     <ListGroup>

@@ -10,16 +10,16 @@ import {
 /** Removes an enrolled student, or restores a removed one. */
 export default function EnrollmentAction({ student }) {
   const { t } = useTranslation("roster");
-  const removal = useRemoveStudent(student);
-  const restoration = useRestoreStudent(student);
+  const removeMutation = useRemoveStudent(student);
+  const restoreMutation = useRestoreStudent(student);
 
   if (student.status === "removed") {
     return (
       <Button
         icon={UserPlus}
         label={t("removed.restore")}
-        isLoading={restoration.isPending}
-        onPress={restoration.runAction}
+        isLoading={restoreMutation.isPending}
+        onPress={restoreMutation.runAction}
       />
     );
   }
@@ -28,8 +28,8 @@ export default function EnrollmentAction({ student }) {
       variant="danger"
       icon={UserMinus}
       label={t("remove.action")}
-      isLoading={removal.isPending}
-      onPress={removal.runAction}
+      isLoading={removeMutation.isPending}
+      onPress={removeMutation.runAction}
     />
   );
 }

@@ -17,7 +17,7 @@ import ActionRow from "../classes/ActionRow";
 export default function LinkedAccountSection({ student, canEdit }) {
   const { t } = useTranslation("roster");
   const navigation = useNavigation();
-  const unlinking = useUnlinkAccount(student);
+  const unlinkMutation = useUnlinkAccount(student);
   const { id, classId, accountId, accountName, accountEmail, linkedAt } =
     student;
   const canChangeLink = canEdit && Boolean(accountEmail);
@@ -55,7 +55,7 @@ export default function LinkedAccountSection({ student, canEdit }) {
           <ActionRow
             icon={Unlink}
             title={t("unlink.action")}
-            action={unlinking}
+            action={unlinkMutation}
           />
         )}
       </ListGroup>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { getServerTimeMs, useGeneratedId } from "@rostrum/api";
+import { getServerTimeMs } from "@rostrum/api";
 import {
   FormScreen,
   Icon,
@@ -34,7 +34,6 @@ function getEndOfTomorrow() {
 export default function LaunchForm({ header, activity, initialPacing }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
-  const id = useGeneratedId();
   const [defaultClosingTime] = useState(getEndOfTomorrow);
   const launchRun = useLaunchRun();
   const { classId } = activity;
@@ -50,7 +49,6 @@ export default function LaunchForm({ header, activity, initialPacing }) {
     fieldsByErrorCode: { closing_time_passed: "closesAt" },
     async onSubmit({ pacing, closesAt, anonymous }) {
       const run = await launchRun.mutateAsync({
-        id,
         activityId: activity.id,
         anonymous,
         closesAt: pacing === "live" ? undefined : closesAt.toISOString(),
@@ -61,7 +59,10 @@ export default function LaunchForm({ header, activity, initialPacing }) {
   const isLive = form.values.pacing === "live";
   const needsSession = activity.checkedInOnly && hasNoSession;
   const isBlockedByLiveRun =
-    isLive && liveRun !== undefined && liveRun.id !== id;
+    isLive &&
+    liveRun !== undefined &&
+    !form.isSubmitting &&
+    !launchRun.isSuccess;
 
   return (
     <FormScreen

@@ -1,4 +1,3 @@
-import { useGeneratedId } from "@rostrum/api";
 import {
   FormError,
   getErrorMessage,
@@ -25,7 +24,6 @@ import QuickPollOptions from "./QuickPollOptions";
 
 export default function LaunchPanel({ classId, linkedActivityId, onLaunched }) {
   const { t } = useTranslation("runs");
-  const id = useGeneratedId();
   const query = useClassActivities(classId);
   const launchRun = useLaunchRun();
   const [isAnonymous, setIsAnonymous] = useState(false);
@@ -35,8 +33,9 @@ export default function LaunchPanel({ classId, linkedActivityId, onLaunched }) {
   );
 
   function handleLaunch(request) {
-    if (!launchRun.isPending)
-      launchRun.mutate({ ...request, id }, { onSuccess: onLaunched });
+    if (!launchRun.isPending) {
+      launchRun.mutate(request, { onSuccess: onLaunched });
+    }
   }
 
   function renderActivity(activity) {

@@ -5,6 +5,7 @@ import {
   Card,
   CountdownRing,
   LiveCounter,
+  MS_PER_SECOND,
   Notice,
   TextButton,
 } from "@rostrum/ui";
@@ -16,7 +17,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
 import { getPendingExtraTime, getQuestionStatus } from "../../utils/runState";
 
-const MS_PER_SECOND = 1000;
 const RING_INTERVAL_MS = 250;
 
 function QuestionCountdown({ run, question }) {

@@ -21,7 +21,8 @@ export default function CodePlaceholder({ minHeight, hasFailed }) {
         </>
       ) : (
         <ActivityIndicator
-          aria-label={t("common:loading")}
+          accessible
+          accessibilityLabel={t("common:loading")}
           size="large"
           color={theme.colors.accent}
         />

@@ -1,4 +1,10 @@
-import { Field, joinDetails, ListGroup, ListRow, MenuSheet } from "@rostrum/ui";
+import {
+  describeActivity,
+  Field,
+  ListGroup,
+  ListRow,
+  MenuSheet,
+} from "@rostrum/ui";
 import { useField } from "formik";
 import Zap from "lucide-react-native/icons/zap";
 import { useRef } from "react";
@@ -21,10 +27,7 @@ export default function LinkedActivityField({ classId }) {
     ...activities.map(({ id, title, kind, questionIds }) => ({
       id,
       label: title,
-      description: joinDetails(
-        t(`common:activityKind.${kind}`),
-        t("common:questionCount", { count: questionIds.length }),
-      ),
+      description: describeActivity(kind, questionIds.length),
     })),
   ];
   const selectedOption =

@@ -16,7 +16,7 @@ import { StyleSheet, View } from "react-native";
 export default function SessionCard({ session, timeZone }) {
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
-  const { mode, startedAt, attendedCount, expectedCount, attendanceRate } =
+  const { mode, startedAt, attendedCount, recordCount, attendanceRate } =
     session;
   const isLive = session.state === "live";
 
@@ -37,7 +37,7 @@ export default function SessionCard({ session, timeZone }) {
           <Text variant="caption">
             {joinDetails(
               t(`common:mode.${mode}`),
-              !isLive && t("list.attended", { attendedCount, expectedCount }),
+              !isLive && t("list.attended", { attendedCount, recordCount }),
             )}
           </Text>
         </View>

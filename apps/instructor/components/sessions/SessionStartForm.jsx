@@ -33,7 +33,7 @@ function getClassValues(classRecord) {
   };
 }
 
-/** With several `classes`, none is preselected, so that a hurried tap cannot start the wrong one. */
+/** With several `classes`, none is preselected, so that a session never starts in an unchosen class. */
 export default function SessionStartForm({ header, classes }) {
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { useRemoveAssistant } from "../../hooks/staff/useAssistants";
 
 export default function AssistantList({ classId, assistants }) {
   const { t } = useTranslation("staff");
-  const removal = useRemoveAssistant(classId);
+  const removeMutation = useRemoveAssistant(classId);
 
   return (
     <View>
@@ -21,7 +21,7 @@ export default function AssistantList({ classId, assistants }) {
               icon={UserMinus}
               color="danger"
               label={t("remove.label", { displayName: assistant.displayName })}
-              onPress={() => removal.runAction(assistant)}
+              onPress={() => removeMutation.runAction(assistant)}
             />
           }
         />

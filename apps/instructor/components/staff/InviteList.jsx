@@ -6,7 +6,7 @@ import CodeCard from "../classes/CodeCard";
 
 export default function InviteList({ classId, className, invites }) {
   const { t } = useTranslation("staff");
-  const revocation = useRevokeInvite(classId);
+  const revokeMutation = useRevokeInvite(classId);
 
   return (
     <Section title={t("invite.section")}>
@@ -28,7 +28,7 @@ export default function InviteList({ classId, className, invites }) {
             icon={X}
             color="danger"
             label={t("revoke.label", { code: invite.code })}
-            onPress={() => revocation.runAction(invite)}
+            onPress={() => revokeMutation.runAction(invite)}
           />
         </CodeCard>
       ))}

@@ -52,8 +52,9 @@ async function sendEdit(queryClient, edit) {
   }
 
   const { edits } = useEditQueueStore.getState();
-  if (edits.some((other) => other.sessionId === sessionId && !other.refusal))
+  if (edits.some((other) => other.sessionId === sessionId && !other.refusal)) {
     return;
+  }
   queryClient.invalidateQueries({ queryKey: getSessionKey(sessionId) });
   // Only a fetch updates the offline copy, and the session's screens may be closed.
   queryClient.prefetchQuery(attendanceOptions);

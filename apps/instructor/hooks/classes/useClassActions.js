@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useGeneratedId } from "@rostrum/api";
+import { useCreateOrUpdate } from "@rostrum/api";
 import * as classesApi from "@rostrum/api/resources/classes";
 import { showToast } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
@@ -7,12 +7,11 @@ import { useClassAction, useClassMutation } from "./useClassMutation";
 
 /** Creates a class when `classId` is undefined. */
 export function useSaveClass(classId) {
-  const generatedId = useGeneratedId();
   return useClassMutation(classId, {
-    mutationFn: (fields) =>
-      classId
-        ? classesApi.updateClass(classId, fields)
-        : classesApi.createClass({ ...fields, id: generatedId }),
+    mutationFn: useCreateOrUpdate(classId, {
+      createResource: classesApi.createClass,
+      updateResource: classesApi.updateClass,
+    }),
   });
 }
 

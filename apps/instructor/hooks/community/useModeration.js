@@ -22,7 +22,7 @@ export function useReportContent() {
 /** Returns `confirmBlock({ profileId, name, onBlocked })`. */
 export function useBlockConfirmation() {
   const { t } = useTranslation("community");
-  const blocking = useLibraryMutation(blockProfile);
+  const blockMutation = useLibraryMutation(blockProfile);
 
   return async function confirmBlock({ profileId, name, onBlocked }) {
     const isConfirmed = await confirmAction({
@@ -32,7 +32,7 @@ export function useBlockConfirmation() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    blocking.mutate(profileId, {
+    blockMutation.mutate(profileId, {
       onSuccess() {
         onBlocked?.();
         showToast(t("block.done", { name }));

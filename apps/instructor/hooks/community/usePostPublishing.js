@@ -10,12 +10,12 @@ import { useLibraryMutation } from "../library/useLibraryMutation";
 /** Both actions ask for confirmation and report their outcome in a toast. */
 export function usePostPublishing({ onWithdrawn } = {}) {
   const { t } = useTranslation("community");
-  const publication = useLibraryMutation(createPost);
-  const withdrawal = useLibraryMutation(deletePost);
+  const publishMutation = useLibraryMutation(createPost);
+  const withdrawMutation = useLibraryMutation(deletePost);
 
   async function publishPost({ activityId, category }) {
     if (!(await confirmPublicKeys())) return;
-    publication.mutate(
+    publishMutation.mutate(
       { activityId, category },
       {
         onSuccess: () => showToast(t("publishing.done")),
@@ -26,7 +26,7 @@ export function usePostPublishing({ onWithdrawn } = {}) {
 
   async function withdrawPost(postId) {
     if (!(await confirmWithdrawal())) return;
-    withdrawal.mutate(postId, {
+    withdrawMutation.mutate(postId, {
       onSuccess() {
         onWithdrawn?.();
         showToast(t("withdrawal.done"));

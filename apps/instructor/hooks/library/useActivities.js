@@ -1,4 +1,4 @@
-import { useIdempotentCreate } from "@rostrum/api";
+import { useCreateOrUpdate, useIdempotentCreate } from "@rostrum/api";
 import * as activitiesApi from "@rostrum/api/resources/activities";
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useLibraryMutation } from "./useLibraryMutation";
@@ -40,10 +40,11 @@ export function useActivityMutation(mutationFn) {
 
 /** Creates an activity when `activityId` is undefined. */
 export function useSaveActivity(activityId) {
-  return useActivityMutation((body) =>
-    activityId
-      ? activitiesApi.updateActivity(activityId, body)
-      : activitiesApi.createActivity(body),
+  return useActivityMutation(
+    useCreateOrUpdate(activityId, {
+      createResource: activitiesApi.createActivity,
+      updateResource: activitiesApi.updateActivity,
+    }),
   );
 }
 

@@ -7,12 +7,12 @@ import { useLibraryMutation } from "./useLibraryMutation";
 /** The actions of a question's menu. Each one reports its outcome in a toast. */
 export function useQuestionActions() {
   const { t } = useTranslation("questions");
-  const duplication = useLibraryMutation(
+  const duplicateMutation = useLibraryMutation(
     useIdempotentCreate((questionId, id) =>
       questionsApi.duplicateQuestion(questionId, { id }),
     ),
   );
-  const deletion = useLibraryMutation(questionsApi.deleteQuestion);
+  const deleteMutation = useLibraryMutation(questionsApi.deleteQuestion);
 
   function getDeletionMessage(activities) {
     if (activities.length === 0) return t("deletion.unused");
@@ -23,7 +23,7 @@ export function useQuestionActions() {
   }
 
   function duplicateQuestion(questionId) {
-    duplication.mutate(questionId, {
+    duplicateMutation.mutate(questionId, {
       onSuccess: () => showToast(t("duplicated")),
       onError: showErrorToast,
     });
@@ -39,7 +39,7 @@ export function useQuestionActions() {
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await deletion.mutateAsync(questionId);
+      await deleteMutation.mutateAsync(questionId);
       showToast(t("deletion.done"));
     } catch (error) {
       showErrorToast(error);

@@ -25,11 +25,11 @@ async function loadPreview(file) {
   };
 }
 
-/** `selection` picks a file and sets `preview`; a canceled picker keeps the current one. `commit` imports it. */
+/** `pickFileMutation` picks a file and sets `preview`; a canceled picker keeps the current one. `commitMutation` imports it. */
 export function useQuestionImport() {
   const { files } = useServices();
   const [preview, setPreview] = useState(null);
-  const selection = useMutation({
+  const pickFileMutation = useMutation({
     async mutationFn() {
       const file = await pickFileBytes(files);
       if (!file) return;
@@ -37,8 +37,8 @@ export function useQuestionImport() {
       setPreview(await loadPreview(file));
     },
   });
-  const commit = useLibraryMutation(() =>
+  const commitMutation = useLibraryMutation(() =>
     commitQuestionImport({ rows: preview.rows }),
   );
-  return { preview, selection, commit };
+  return { preview, pickFileMutation, commitMutation };
 }

@@ -1,3 +1,4 @@
+import { useCreateOrUpdate } from "@rostrum/api";
 import * as questionsApi from "@rostrum/api/resources/questions";
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useLibraryMutation } from "./useLibraryMutation";
@@ -46,9 +47,10 @@ export function useQuestion(questionId) {
 
 /** Creates a question when `questionId` is undefined. */
 export function useSaveQuestion(questionId) {
-  return useLibraryMutation((body) =>
-    questionId
-      ? questionsApi.updateQuestion(questionId, body)
-      : questionsApi.createQuestion(body),
+  return useLibraryMutation(
+    useCreateOrUpdate(questionId, {
+      createResource: questionsApi.createQuestion,
+      updateResource: questionsApi.updateQuestion,
+    }),
   );
 }

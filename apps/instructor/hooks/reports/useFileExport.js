@@ -16,8 +16,9 @@ export function useFileExport(prepareFile) {
   const [downloadPercent, setDownloadPercent] = useState(null);
 
   function handleProgress({ bytesWritten, totalBytes }) {
-    if (totalBytes > 0)
+    if (totalBytes > 0) {
       setDownloadPercent(Math.round((100 * bytesWritten) / totalBytes));
+    }
   }
 
   async function downloadFile(request) {

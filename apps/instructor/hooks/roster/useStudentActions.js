@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useGeneratedId } from "@rostrum/api";
+import { useCreateOrUpdate } from "@rostrum/api";
 import * as studentsApi from "@rostrum/api/resources/students";
 import { showToast } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
@@ -7,12 +7,12 @@ import { useClassAction, useClassMutation } from "../classes/useClassMutation";
 
 /** Adds a student when `studentId` is undefined. */
 export function useSaveStudent(classId, studentId) {
-  const generatedId = useGeneratedId();
   return useClassMutation(classId, {
-    mutationFn: (fields) =>
-      studentId
-        ? studentsApi.updateStudent(classId, studentId, fields)
-        : studentsApi.addStudent(classId, { ...fields, id: generatedId }),
+    mutationFn: useCreateOrUpdate(studentId, {
+      createResource: (body) => studentsApi.addStudent(classId, body),
+      updateResource: (id, body) =>
+        studentsApi.updateStudent(classId, id, body),
+    }),
   });
 }
 

@@ -1,4 +1,8 @@
-import { useSocketEvent, useSubscriptions } from "@rostrum/api";
+import {
+  useIdempotentCreate,
+  useSocketEvent,
+  useSubscriptions,
+} from "@rostrum/api";
 import {
   useQuestionEvents,
   useRunEvents,
@@ -45,11 +49,12 @@ export function useRun(runId) {
 
   useRunSync(runId);
   useSocketEvent("answer", (event) => {
-    if (event.runId === runId)
+    if (event.runId === runId) {
       queryClient.setQueryData(
         queryKey,
         (run) => run && applyAnswerEvent(run, event),
       );
+    }
   });
 
   return useQuery({
@@ -75,10 +80,12 @@ function useRunMutation(mutationFn) {
 
 /** Launches the activity `activityId`, or without one a quick poll in the class `classId`. */
 export function useLaunchRun() {
-  return useRunMutation(({ activityId, classId, ...body }) =>
-    activityId
-      ? runsApi.createRun(activityId, body)
-      : runsApi.createQuickPoll(classId, body),
+  return useRunMutation(
+    useIdempotentCreate(({ activityId, classId, ...body }, id) =>
+      activityId
+        ? runsApi.createRun(activityId, { ...body, id })
+        : runsApi.createQuickPoll(classId, { ...body, id }),
+    ),
   );
 }
 

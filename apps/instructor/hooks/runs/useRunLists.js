@@ -9,7 +9,7 @@ import { getRunListKey } from "./runKeys";
 const MAX_PAGE_SIZE = 100;
 const HISTORY_PAGE_SIZE = 15;
 
-/** The newest runs of a class that match `filters`, kept in step with other staff phones. */
+/** The newest runs of a class that match `filters`, synchronized with other staff phones. */
 export function useRuns(classId, filters) {
   const query = useQuery({
     queryKey: getRunListKey(classId, filters),

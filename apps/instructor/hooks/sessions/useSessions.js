@@ -1,6 +1,6 @@
 import * as sessionsApi from "@rostrum/api/resources/sessions";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { CLASS_LIST_KEY } from "../classes/useClasses";
+import { invalidateClasses } from "../classes/useClassMutation";
 
 /** The key of the session, and the prefix of every other query about it. */
 export function getSessionKey(sessionId) {
@@ -35,11 +35,6 @@ export function useLiveState(sessionId) {
   });
 }
 
-function invalidateClass(queryClient, classId) {
-  queryClient.invalidateQueries({ queryKey: CLASS_LIST_KEY });
-  queryClient.invalidateQueries({ queryKey: ["classes", classId] });
-}
-
 /** `mutationFn` resolves with a session. */
 function useSessionMutation(mutationFn) {
   const queryClient = useQueryClient();
@@ -48,7 +43,7 @@ function useSessionMutation(mutationFn) {
     onSuccess(session) {
       queryClient.setQueryData(getSessionKey(session.id), session);
       queryClient.invalidateQueries({ queryKey: getSessionKey(session.id) });
-      invalidateClass(queryClient, session.classId);
+      invalidateClasses(queryClient, [session.classId]);
     },
   });
 }
@@ -89,6 +84,6 @@ export function useDeleteSession(session) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => sessionsApi.deleteSession(session.id),
-    onSuccess: () => invalidateClass(queryClient, session.classId),
+    onSuccess: () => invalidateClasses(queryClient, [session.classId]),
   });
 }

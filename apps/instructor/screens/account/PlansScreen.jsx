@@ -28,7 +28,7 @@ export default function PlansScreen({ navigation }) {
   const currentPlanId = useSubscription().data?.plan.id;
   const [selectedPlanId, setSelectedPlanId] = useState(null);
   const { isPending, purchasePlan } = useBillingActions((account) => {
-    if (account && navigation.isFocused()) navigation.goBack();
+    if (account) navigation.goBack();
   });
 
   const paidPlans = plansQuery.data?.filter((plan) => plan.id !== "free") ?? [];

@@ -11,8 +11,9 @@ export default function ActivityEditorScreen({ route }) {
     <StackHeader title={activityId ? t("editor.title") : t("new")} />
   );
 
-  if (activityId && !query.data)
+  if (activityId && !query.data) {
     return <PlaceholderScreen header={header} query={query} />;
+  }
   return (
     <ActivityForm
       activity={query.data}

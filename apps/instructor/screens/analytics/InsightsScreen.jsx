@@ -21,8 +21,9 @@ export default function InsightsScreen({ navigation, route }) {
   const query = useClassInsights(classId, period);
 
   function renderAbsentStudents({ absentStudents, timeZone }) {
-    if (absentStudents.length === 0)
+    if (absentStudents.length === 0) {
       return <Notice tone="success" message={t("insights.noAbsentStudents")} />;
+    }
     return (
       <ListGroup>
         {absentStudents.slice(0, MAX_LISTED_STUDENTS).map((student) => (
@@ -57,8 +58,9 @@ export default function InsightsScreen({ navigation, route }) {
   }
 
   function renderMissedQuestions({ missedQuestions, timeZone }) {
-    if (missedQuestions.length === 0)
+    if (missedQuestions.length === 0) {
       return <Notice message={t("insights.noMissedQuestions")} />;
+    }
     return missedQuestions.map((question) => (
       <MissedQuestionCard
         key={`${question.runId}:${question.questionIndex}`}

@@ -27,10 +27,12 @@ export default function AttendanceRecordScreen({ route }) {
   const emptyQuery = [sessionQuery, attendance.query].find(
     (query) => !hasQueryContent(query),
   );
-  if (emptyQuery)
+  if (emptyQuery) {
     return <PlaceholderScreen query={emptyQuery} header={header} />;
-  if (record && session.canEdit)
+  }
+  if (record && session.canEdit) {
     return <RecordForm header={header} session={session} record={record} />;
+  }
 
   return (
     <Screen header={header}>

@@ -15,8 +15,9 @@ export default function LiveAttendanceScreen({ route }) {
     <SessionHeader title={t("title")} session={sessionQuery.data} />
   );
 
-  if (!hasQueryContent(sessionQuery))
+  if (!hasQueryContent(sessionQuery)) {
     return <PlaceholderScreen query={sessionQuery} header={header} />;
+  }
 
   return (
     <Screen header={header} offlineMessage={t("offlineBanner")}>

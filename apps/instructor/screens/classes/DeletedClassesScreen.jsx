@@ -24,7 +24,7 @@ import { useDeletedClasses } from "../../hooks/classes/useClasses";
 export default function DeletedClassesScreen() {
   const { t } = useTranslation("classes");
   const query = useDeletedClasses();
-  const restoration = useRestoreDeletedClass();
+  const restoreMutation = useRestoreDeletedClass();
   const purge = usePurgeDeletedClass();
 
   function renderClass({ item }) {
@@ -61,8 +61,10 @@ export default function DeletedClassesScreen() {
           <Button
             label={t("deleted.restore")}
             accessibilityLabel={t("deleted.restoreLabel", { name })}
-            isLoading={restoration.isPending && restoration.variables.id === id}
-            onPress={() => restoration.runAction(item)}
+            isLoading={
+              restoreMutation.isPending && restoreMutation.variables.id === id
+            }
+            onPress={() => restoreMutation.runAction(item)}
           />
         </ButtonRow>
       </Card>

@@ -18,12 +18,12 @@ import {
 export default function BlockedProfilesScreen() {
   const { t } = useTranslation("community");
   const query = useBlockedProfiles();
-  const unblocking = useUnblockProfile();
+  const unblockMutation = useUnblockProfile();
 
   function renderProfile({ item }) {
     const name = item.displayName;
     const unblockProfile = () =>
-      unblocking.mutate(item.id, {
+      unblockMutation.mutate(item.id, {
         onSuccess: () => showToast(t("blocked.unblocked", { name })),
         onError: showErrorToast,
       });

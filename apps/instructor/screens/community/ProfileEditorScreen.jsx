@@ -26,7 +26,7 @@ const validationSchema = object({
 export default function ProfileEditorScreen({ navigation }) {
   const { t } = useTranslation("community");
   const query = useProfile(useSignedInAccount().id);
-  const updating = useUpdateAccount();
+  const updateMutation = useUpdateAccount();
   const profile = query.data;
   const form = useForm({
     initialValues: {
@@ -36,7 +36,7 @@ export default function ProfileEditorScreen({ navigation }) {
     },
     validationSchema,
     async onSubmit(values) {
-      await updating.mutateAsync(values);
+      await updateMutation.mutateAsync(values);
       navigation.goBack();
       showToast(t("profile.saved"));
     },

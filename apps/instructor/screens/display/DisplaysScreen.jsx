@@ -22,7 +22,7 @@ export default function DisplaysScreen({ navigation, route }) {
   async function handlePair(values) {
     await pairMutation.mutateAsync(values);
     showToast(t("pair.done"));
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   return (

@@ -18,8 +18,9 @@ export default function QuestionEditorScreen({ navigation, route }) {
     else navigation.goBack();
   }
 
-  if (questionId && !query.data)
+  if (questionId && !query.data) {
     return <PlaceholderScreen header={header} query={query} />;
+  }
   return (
     <QuestionForm question={query.data} header={header} onSaved={handleSaved} />
   );

@@ -16,14 +16,14 @@ import { useQuestionImport } from "../../hooks/library/useQuestionImport";
 
 export default function QuestionImportScreen({ navigation }) {
   const { t } = useTranslation("questions");
-  const { preview, selection, commit } = useQuestionImport();
+  const { preview, pickFileMutation, commitMutation } = useQuestionImport();
   const validCount = preview?.validRows.length ?? 0;
   const chooseLabel = preview
     ? t("import.chooseAnother")
     : t("import.chooseFile");
 
   function importQuestions() {
-    commit.mutate(undefined, {
+    commitMutation.mutate(undefined, {
       onSuccess() {
         navigation.goBack();
         showToast(t("import.done", { count: validCount }));
@@ -43,7 +43,7 @@ export default function QuestionImportScreen({ navigation }) {
               <IconButton
                 icon={FileUp}
                 label={chooseLabel}
-                onPress={selection.mutate}
+                onPress={pickFileMutation.mutate}
               />
             )
           }
@@ -53,20 +53,22 @@ export default function QuestionImportScreen({ navigation }) {
       footer={
         <>
           <FormError
-            message={selection.error && getErrorMessage(selection.error)}
+            message={
+              pickFileMutation.error && getErrorMessage(pickFileMutation.error)
+            }
           />
           {validCount > 0 ? (
             <Button
               label={t("import.submit", { count: validCount })}
-              isLoading={commit.isPending}
+              isLoading={commitMutation.isPending}
               onPress={importQuestions}
             />
           ) : (
             <Button
               icon={FileUp}
               label={chooseLabel}
-              isLoading={selection.isPending}
-              onPress={selection.mutate}
+              isLoading={pickFileMutation.isPending}
+              onPress={pickFileMutation.mutate}
             />
           )}
         </>

@@ -16,8 +16,9 @@ export default function QuestionPickerScreen({ navigation, route }) {
   const [selection, setSelection] = useState([]);
 
   function renderQuestion({ item }) {
-    if (includedIds.includes(item.id))
+    if (includedIds.includes(item.id)) {
       return <QuestionCard question={item} caption={t("picker.included")} />;
+    }
     return (
       <QuestionCard
         question={item}

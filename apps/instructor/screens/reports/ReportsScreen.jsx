@@ -19,7 +19,7 @@ import {
 export default function ReportsScreen({ navigation }) {
   const { t } = useTranslation("reports");
   const query = useReports();
-  const deletion = useDeleteReport();
+  const deleteMutation = useDeleteReport();
   const { exportFile, isExporting, variables, progressLabel } =
     useStoredReportExport();
 
@@ -35,7 +35,7 @@ export default function ReportsScreen({ navigation }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deletion.mutate(fileKey, {
+    deleteMutation.mutate(fileKey, {
       onSuccess: () => showToast(t("delete.success")),
       onError: showErrorToast,
     });

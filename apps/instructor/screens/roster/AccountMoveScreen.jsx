@@ -10,7 +10,7 @@ export default function AccountMoveScreen({ navigation, route }) {
   const { t } = useTranslation("roster");
   const { classId, studentId } = route.params;
   const { data: source } = useStudent(classId, studentId);
-  const move = useMoveAccount(classId, studentId);
+  const moveMutation = useMoveAccount(classId, studentId);
 
   return (
     <Screen
@@ -27,8 +27,8 @@ export default function AccountMoveScreen({ navigation, route }) {
           <StudentRow
             student={student}
             trailing={undefined}
-            disabled={move.isPending}
-            onPress={() => move.runAction(student)}
+            disabled={moveMutation.isPending}
+            onPress={() => moveMutation.runAction(student)}
           />
         )}
         empty={

@@ -34,9 +34,9 @@ export default function PendingRequestsScreen({ navigation, route }) {
   const { classId } = route.params;
   const { data: classRecord } = useClass(classId);
   const query = useEnrollmentRequests(classId);
-  const approval = useQuickApproval(classId);
-  const bulkApproval = useApproveAllRequests(classId);
-  const declining = useDeclineRequest(classId);
+  const approveMutation = useQuickApproval(classId);
+  const approveAllMutation = useApproveAllRequests(classId);
+  const declineMutation = useDeclineRequest(classId);
   const requests = query.data?.items;
   const canApproveAll = requests?.length > 1 && !requests.every(hasConflict);
 
@@ -52,8 +52,8 @@ export default function PendingRequestsScreen({ navigation, route }) {
             variant="secondary"
             label={t("decline.action")}
             accessibilityLabel={t("decline.label", { name })}
-            isLoading={isBusy(declining, request)}
-            onPress={() => declining.runAction(request)}
+            isLoading={isBusy(declineMutation, request)}
+            onPress={() => declineMutation.runAction(request)}
           />
           {hasConflict(request) ? (
             <Button
@@ -65,8 +65,8 @@ export default function PendingRequestsScreen({ navigation, route }) {
             <Button
               label={t("requests.approve")}
               accessibilityLabel={t("requests.approveLabel", { name })}
-              isLoading={isBusy(approval, request)}
-              onPress={() => approval.runAction(request)}
+              isLoading={isBusy(approveMutation, request)}
+              onPress={() => approveMutation.runAction(request)}
             />
           )}
         </ButtonRow>
@@ -91,8 +91,8 @@ export default function PendingRequestsScreen({ navigation, route }) {
           <Button
             icon={CheckCheck}
             label={t("approveAll.action")}
-            isLoading={bulkApproval.isPending}
-            onPress={bulkApproval.runAction}
+            isLoading={approveAllMutation.isPending}
+            onPress={approveAllMutation.runAction}
           />
         )
       }

@@ -40,7 +40,7 @@ export default function RunResultsScreen({ route }) {
 
   const listHeader = results && (
     <>
-      <ResultsSummary results={results} />
+      {!search.isSearching && <ResultsSummary results={results} />}
       {!run.anonymous && (
         <SegmentedControl
           label={t("results.title")}

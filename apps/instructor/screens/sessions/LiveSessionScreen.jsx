@@ -3,15 +3,16 @@ import { useServices } from "@rostrum/account";
 import { useIsSocketDisconnected } from "@rostrum/api";
 import {
   ButtonRow,
+  formatDate,
   hasQueryContent,
-  PlaceholderScreen,
   IconButton,
   LiveCounter,
+  PlaceholderScreen,
   Screen,
   StackHeader,
   TextButton,
-  formatDate,
   theme,
+  useAndroidBack,
 } from "@rostrum/ui";
 import { usePrefetchQuery } from "@tanstack/react-query";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -42,13 +43,15 @@ export default function LiveSessionScreen({ navigation, route }) {
   const hasEnded = liveState?.state === "ended";
 
   useKeepAwake();
+  useAndroidBack(() => setIsExpanded(false), isExpanded && isFocused);
   useSessionSync({ sessionId, classId: session?.classId });
   // Marking by hand must work when the connection drops during the session.
   usePrefetchQuery(getAttendanceQueryOptions(sessionId));
 
   useEffect(() => {
-    if (hasEnded && isFocused)
+    if (hasEnded && isFocused) {
       navigation.replace("SessionResults", { sessionId });
+    }
   }, [hasEnded, isFocused, navigation, sessionId]);
 
   const bannerProps = {

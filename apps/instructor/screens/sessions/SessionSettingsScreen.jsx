@@ -11,7 +11,8 @@ export default function SessionSettingsScreen({ route }) {
     <SessionHeader title={t("settings.title")} session={query.data} />
   );
 
-  if (!hasQueryContent(query))
+  if (!hasQueryContent(query)) {
     return <PlaceholderScreen query={query} header={header} />;
+  }
   return <SessionSettingsForm header={header} session={query.data} />;
 }

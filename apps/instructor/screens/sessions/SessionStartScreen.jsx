@@ -20,8 +20,9 @@ export default function SessionStartScreen({ navigation, route }) {
     ? query.data.items.filter(({ id }) => !classId || id === classId)
     : [];
 
-  if (classes.length > 0)
+  if (classes.length > 0) {
     return <SessionStartForm header={header} classes={classes} />;
+  }
 
   return (
     <Screen header={header} offlineMessage={t("common:liveNeedsConnection")}>

@@ -23,7 +23,7 @@ export default function AssistantsScreen({ route }) {
   const { classId } = route.params;
   const { data: classRecord } = useClass(classId);
   const query = useAssistants(classId);
-  const creation = useCreateInvite(classId);
+  const createMutation = useCreateInvite(classId);
 
   function renderStaff({ items, invites }) {
     if (items.length + invites.length === 0) {
@@ -60,8 +60,8 @@ export default function AssistantsScreen({ route }) {
           <Button
             icon={UserPlus}
             label={t("invite.action")}
-            isLoading={creation.isPending}
-            onPress={creation.runAction}
+            isLoading={createMutation.isPending}
+            onPress={createMutation.runAction}
           />
         )
       }

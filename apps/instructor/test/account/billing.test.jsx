@@ -1,7 +1,8 @@
 import { updateAccount } from "@rostrum/api/resources/account";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeBilling } from "../../../../dev/instructor/fakeBilling";
 import {
+  pressButton,
   renderApp,
   stubServer,
   testAccount,
@@ -19,12 +20,6 @@ const plans = ["free", "instructor", "associate", "professor"].map(
     hasCloudBackup: index > 0,
   }),
 );
-
-async function pressButton(name) {
-  await fireEvent.press(
-    await screen.findByRole("button", { name, disabled: false }),
-  );
-}
 
 async function renderWithBilling(billing = createFakeBilling({})) {
   stubServer.setResponse("listPlans", { items: plans });

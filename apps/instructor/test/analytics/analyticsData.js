@@ -1,6 +1,6 @@
 import App from "@rostrum/instructor/App";
-import { fireEvent, screen } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   stubServer,
   testAccount,
@@ -76,10 +76,6 @@ const analytics = {
   students: [student],
 };
 
-export async function pressControl(name, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 /** Opens the Analytics tab of a class with one student, and resolves with the app's services. */
 export async function renderAnalyticsTab(serviceOverrides) {
   stubServer.setResponse("listClasses", ({ query }) => ({
@@ -98,6 +94,6 @@ export async function renderAnalyticsTab(serviceOverrides) {
       ...serviceOverrides,
     },
   });
-  await pressControl("Analytics", "tab");
+  await pressButton("Analytics", "tab");
   return services;
 }

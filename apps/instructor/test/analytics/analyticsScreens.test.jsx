@@ -1,12 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
-import { stubServer } from "../../../../dev/jest/screenTest";
-import {
-  pressControl,
-  renderAnalyticsTab,
-  sessions,
-  student,
-} from "./analyticsData";
+import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
+import { renderAnalyticsTab, sessions, student } from "./analyticsData";
 
 const emptyInsights = {
   timeZone: "UTC",
@@ -28,7 +23,7 @@ test("the chart has a text summary", async () => {
 test("Previous session moves the chart's selection", async () => {
   await renderAnalyticsTab();
 
-  await pressControl("Previous session");
+  await pressButton("Previous session");
 
   expect(screen.getByText("Wed, Jan 6 · 100%")).toBeOnTheScreen();
 });
@@ -39,15 +34,15 @@ test("an end date before the start date moves the start date", async () => {
       <View aria-label={label} onChange={onChange} />
     ),
   });
-  await pressControl(/^Date range/);
-  await pressControl("Custom range", "radio");
+  await pressButton(/^Date range/);
+  await pressButton("Custom range", "radio");
 
   await fireEvent(
     await screen.findByLabelText("To"),
     "change",
     new Date(2020, 8, 1),
   );
-  await pressControl("Show these dates");
+  await pressButton("Show these dates");
 
   await waitFor(() =>
     expect(stubServer.getRequests("getClassAnalytics").at(-1).query).toEqual({
@@ -75,8 +70,8 @@ test("the reason for a segment does not round a rate up to its threshold", async
   });
   await renderAnalyticsTab();
 
-  await pressControl(/At risk/);
-  await pressControl(/Amara Diallo/);
+  await pressButton(/At risk/);
+  await pressButton(/Amara Diallo/);
 
   expect(
     await screen.findByText("Attendance is 59.9%, below 60%."),
@@ -104,7 +99,7 @@ test("the change between periods is the difference of the displayed rates", asyn
   });
   await renderAnalyticsTab();
 
-  await pressControl(/^Insights/);
+  await pressButton(/^Insights/);
 
   expect(await screen.findByText("Down 3 points")).toBeOnTheScreen();
 });
@@ -122,8 +117,8 @@ test("See all lists the absent students beyond the first five", async () => {
   });
   await renderAnalyticsTab();
 
-  await pressControl(/^Insights/);
-  await pressControl("See all 6");
+  await pressButton(/^Insights/);
+  await pressButton("See all 6");
 
   expect(await screen.findByText("Student 6")).toBeOnTheScreen();
 });

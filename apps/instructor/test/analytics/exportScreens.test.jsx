@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { stubServer } from "../../../../dev/jest/screenTest";
-import { pressControl, renderAnalyticsTab, report } from "./analyticsData";
+import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
+import { renderAnalyticsTab, report } from "./analyticsData";
 
 const signedReport = { ...report, url: "https://rostrum.example.edu/signed" };
 const sharedPdf = {
@@ -18,7 +18,7 @@ async function renderGradebookScreen() {
     missingUsernameCount: 4,
   });
   const services = await renderAnalyticsTab();
-  await pressControl("Gradebook");
+  await pressButton("Gradebook");
   return services;
 }
 
@@ -30,7 +30,7 @@ test("Export PDF shows the download's progress", async () => {
       new Promise(() => onProgress({ bytesWritten: 1, totalBytes: 4 })),
   );
 
-  await pressControl("Export PDF");
+  await pressButton("Export PDF");
 
   expect(
     await screen.findByRole("button", { name: "Downloading 25%" }),
@@ -41,9 +41,9 @@ test("Retry after a failed download opens the report with the same id", async ()
   stubServer.setResponse("createReport", signedReport);
   const { files, sharing } = await renderAnalyticsTab();
   files.downloadFile.mockRejectedValueOnce(new Error("Connection reset"));
-  await pressControl("Export PDF");
+  await pressButton("Export PDF");
 
-  await pressControl("Retry");
+  await pressButton("Retry");
 
   await waitFor(() =>
     expect(sharing.shareFile).toHaveBeenCalledWith(sharedPdf),
@@ -58,10 +58,10 @@ test("a stored report opens through a new signed URL", async () => {
   stubServer.setResponse("listReports", { items: [report] });
   stubServer.setResponse("getReport", signedReport);
   const { files } = await renderAnalyticsTab();
-  await pressControl("Open menu");
-  await pressControl("Reports");
+  await pressButton("Open menu");
+  await pressButton("Reports");
 
-  await pressControl(/^Class report/);
+  await pressButton(/^Class report/);
 
   await waitFor(() =>
     expect(files.downloadFile).toHaveBeenCalledWith(
@@ -72,10 +72,10 @@ test("a stored report opens through a new signed URL", async () => {
 
 test("Export CSV downloads the chosen options with the account's token", async () => {
   const { files } = await renderGradebookScreen();
-  await pressControl(/^Canvas/, "radio");
-  await pressControl(/^Count a missed quiz/, "switch");
+  await pressButton(/^Canvas/, "radio");
+  await pressButton(/^Count a missed quiz/, "switch");
 
-  await pressControl("Export CSV");
+  await pressButton("Export CSV");
 
   await waitFor(() =>
     expect(files.downloadFile).toHaveBeenCalledWith(
@@ -90,7 +90,7 @@ test("Export CSV downloads the chosen options with the account's token", async (
 test("the Blackboard layout says how many students lack a username", async () => {
   await renderGradebookScreen();
 
-  await pressControl(/^Blackboard/, "radio");
+  await pressButton(/^Blackboard/, "radio");
 
   expect(screen.getByText(/^4 students have no username/)).toBeOnTheScreen();
 });

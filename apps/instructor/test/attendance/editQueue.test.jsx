@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getAccountStorageKey } from "@rostrum/api";
 import { screen, waitFor } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   setOnline,
   stubServer,
@@ -10,7 +11,6 @@ import {
 import App from "../../App";
 import {
   openLiveSession,
-  pressControl,
   record,
   session,
   stubSession,
@@ -53,13 +53,13 @@ beforeEach(() => stubSession({ isLive: true }));
 test("offline edits of one record replay in order, each based on the one before", async () => {
   stubServer.setResponse("createAttendanceEdit", record);
   await openLiveSession();
-  await pressControl("See all");
+  await pressButton("See all");
   await screen.findByText(record.name);
   await setOnline(false);
-  await pressControl("Mark present: Amara Diallo");
-  await pressControl(/Unsent/);
-  await pressControl("Late", "radio");
-  await pressControl("Save");
+  await pressButton("Mark present: Amara Diallo");
+  await pressButton(/Unsent/);
+  await pressButton("Late", "radio");
+  await pressButton("Save");
   await screen.findByText("2 edits will be sent when you reconnect");
 
   await setOnline(true);
@@ -98,7 +98,7 @@ test("a refused edit is reported with its reason", async () => {
   stubServer.setError("createAttendanceEdit", 409, "class_archived");
   await startWithStoredEdit();
 
-  await pressControl("Review");
+  await pressButton("Review");
 
   expect(await screen.findByText(/This class is archived/)).toBeOnTheScreen();
 });
@@ -111,9 +111,9 @@ test("Keep theirs discards a conflicting edit without another request", async ()
     conflictDetails,
   );
   await startWithStoredEdit();
-  await pressControl("Review");
+  await pressButton("Review");
 
-  await pressControl("Keep theirs");
+  await pressButton("Keep theirs");
 
   await waitUntilQueueIsEmpty();
   expect(getSentEdits()).toHaveLength(1);
@@ -122,9 +122,9 @@ test("Keep theirs discards a conflicting edit without another request", async ()
 test("sign-out warns about an unsent edit", async () => {
   stubServer.setNetworkError("createAttendanceEdit");
   await startWithStoredEdit();
-  await pressControl("Open menu");
+  await pressButton("Open menu");
 
-  await pressControl("Sign out");
+  await pressButton("Sign out");
 
   expect(
     await screen.findByText(/1 attendance edit hasn't been sent/),

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   stubServer,
   testAccount,
@@ -56,10 +57,6 @@ export const studentWithAccount = {
   accountEmail: "adiallo@example.edu",
   linkedAt: classRecord.createdAt,
 };
-
-export async function pressButton(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 export function stubClass(overrides) {
   stubServer.setResponse("listClasses", {

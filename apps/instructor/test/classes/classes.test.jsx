@@ -2,16 +2,12 @@ import { randomUUID } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   emitEvent,
+  pressButton,
   renderApp,
   stubServer,
 } from "../../../../dev/jest/screenTest";
 import App from "../../App";
-import {
-  classRecord,
-  openClass,
-  pressButton,
-  stubClass,
-} from "./classFixtures";
+import { classRecord, openClass, stubClass } from "./classFixtures";
 
 test("class:update refetches the class list", async () => {
   stubClass();

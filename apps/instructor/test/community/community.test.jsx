@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   stubServer,
   testAccount,
@@ -9,7 +10,6 @@ import {
   bankQuestion,
   CREATED_AT,
   createId,
-  pressControl,
   questionContent,
 } from "../library/libraryFixtures";
 
@@ -53,14 +53,14 @@ async function openPost() {
     questions,
   });
   await renderApp(App);
-  await pressControl("Community", "tab");
+  await pressButton("Community", "tab");
   await fireEvent.press(await screen.findByText(postSummary.title));
 }
 
 async function writeComment(body) {
   stubServer.setResponse("listComments", { items: [] });
   await openPost();
-  await pressControl("Comments", "radio");
+  await pressButton("Comments", "radio");
   await fireEvent.changeText(screen.getByLabelText("Write a comment"), body);
 }
 
@@ -78,15 +78,15 @@ async function openOwnProfile() {
     isFollowed: false,
   });
   await renderApp(App);
-  await pressControl("Open menu");
-  await pressControl("Profile");
+  await pressButton("Open menu");
+  await pressButton("Profile");
 }
 
 test("a like is shown before the server responds", async () => {
   stubServer.setResponse("likePost", () => new Promise(() => {}));
   await openPost();
 
-  await pressControl(/^Like/, "checkbox");
+  await pressButton(/^Like/, "checkbox");
 
   expect(
     await screen.findByRole("checkbox", { name: "Like, 49 likes" }),
@@ -97,7 +97,7 @@ test("a failed like is rolled back", async () => {
   stubServer.setNetworkError("likePost");
   await openPost();
 
-  await pressControl(/^Like/, "checkbox");
+  await pressButton(/^Like/, "checkbox");
 
   await screen.findByText("Can't reach server");
   expect(
@@ -109,8 +109,8 @@ test("an import sends only the selected questions", async () => {
   stubServer.setResponse("importPost", { items: [bankQuestion] });
   await openPost();
 
-  await pressControl(/Which organelle/, "checkbox");
-  await pressControl("Import to my bank");
+  await pressButton(/Which organelle/, "checkbox");
+  await pressButton("Import to my bank");
 
   await screen.findByText("1 question added to your bank");
   expect(stubServer.getRequests("importPost")[0].body).toEqual({
@@ -122,7 +122,7 @@ test("a failed comment keeps its text", async () => {
   stubServer.setNetworkError("createComment");
   await writeComment("Thanks!");
 
-  await pressControl("Post comment");
+  await pressButton("Post comment");
 
   await screen.findByText("Can't reach server");
   expect(screen.getByLabelText("Write a comment")).toHaveDisplayValue(
@@ -133,7 +133,7 @@ test("a failed comment keeps its text", async () => {
 test("leaving a post with an unsent comment asks for confirmation", async () => {
   await writeComment("Thanks!");
 
-  await pressControl("Back");
+  await pressButton("Back");
 
   expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ test("leaving a post with an unsent comment asks for confirmation", async () => 
 test("the profile editor starts from the stored profile", async () => {
   await openOwnProfile();
 
-  await pressControl("Edit profile");
+  await pressButton("Edit profile");
 
   expect(
     await screen.findByLabelText("Institution (optional)"),
@@ -152,7 +152,7 @@ test("the follower count opens the follower list", async () => {
   stubServer.setResponse("listFollowers", { items: [author] });
   await openOwnProfile();
 
-  await pressControl(/Follower$/);
+  await pressButton(/Follower$/);
 
   expect(await screen.findByText(author.displayName)).toBeOnTheScreen();
 });
@@ -161,8 +161,8 @@ test("the own profile's menu opens the blocked profiles", async () => {
   stubServer.setResponse("listBlockedProfiles", { items: [author] });
   await openOwnProfile();
 
-  await pressControl("More actions");
-  await pressControl("Blocked people");
+  await pressButton("More actions");
+  await pressButton("Blocked people");
 
   expect(
     await screen.findByRole("button", { name: "Unblock Mei Tanaka" }),

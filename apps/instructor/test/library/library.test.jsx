@@ -1,10 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { renderApp, stubServer } from "../../../../dev/jest/screenTest";
+import {
+  pressButton,
+  renderApp,
+  stubServer,
+} from "../../../../dev/jest/screenTest";
 import App from "../../App";
 import {
   activitySummary,
   bankQuestion,
-  pressControl,
   questionContent,
 } from "./libraryFixtures";
 
@@ -17,7 +20,7 @@ async function openLibrary(services) {
   });
   stubServer.setResponse("getQuestion", questionDetail);
   await renderApp(App, { services });
-  await pressControl("Library", "tab");
+  await pressButton("Library", "tab");
 }
 
 async function openActivity(overrides, services) {
@@ -31,7 +34,7 @@ async function openActivity(overrides, services) {
   stubServer.setResponse("listActivities", { items: [activitySummary] });
   stubServer.setResponse("getActivity", activity);
   await openLibrary(services);
-  await pressControl("Activities", "radio");
+  await pressButton("Activities", "radio");
   await fireEvent.press(await screen.findByText(activity.title));
   await screen.findByText(/seconds per question/);
   return activity;
@@ -50,8 +53,8 @@ test("removing an earlier choice keeps the key on the same text", async () => {
   await openLibrary();
   await fireEvent.press(await screen.findByText(bankQuestion.prompt));
 
-  await pressControl("Remove choice A");
-  await pressControl("Save question");
+  await pressButton("Remove choice A");
+  await pressButton("Save question");
 
   await screen.findByText("Question saved");
   expect(stubServer.getRequests("updateQuestion")[0].body).toMatchObject({
@@ -63,17 +66,18 @@ test("removing an earlier choice keeps the key on the same text", async () => {
 test("a save that is retried after a network error sends the same question", async () => {
   stubServer.setNetworkError("createQuestion");
   await openLibrary();
-  await pressControl("Add a question");
-  await pressControl("Rating", "radio");
+  await pressButton("Add a question");
+  await pressButton("Rating", "radio");
   await fireEvent.changeText(
     screen.getByLabelText("Question"),
     "How clear was it?",
   );
-  await pressControl("Save question");
+  await pressButton("Save question");
   await screen.findByText("Can't reach server");
 
   stubServer.setResponse("createQuestion", questionDetail);
-  await pressControl("Save question");
+  stubServer.setResponse("updateQuestion", questionDetail);
+  await pressButton("Save question");
 
   await screen.findByText("Question saved");
   const [first, second] = stubServer.getRequests("createQuestion");
@@ -86,12 +90,12 @@ test("a save that is retried after a network error sends the same question", asy
 test("the picker adds a bank question to a new activity", async () => {
   stubServer.setResponse("listActivities", { items: [] });
   await openLibrary();
-  await pressControl("Activities", "radio");
-  await pressControl("New activity");
+  await pressButton("Activities", "radio");
+  await pressButton("New activity");
 
-  await pressControl("From bank");
-  await pressControl(/Which organelle/, "checkbox");
-  await pressControl("Add 1 question");
+  await pressButton("From bank");
+  await pressButton(/Which organelle/, "checkbox");
+  await pressButton("Add 1 question");
 
   expect(
     await screen.findByText(`1. ${bankQuestion.prompt}`),
@@ -106,7 +110,7 @@ test("a public draft is not published before the answer key warning is confirmed
     category: "biology",
   });
 
-  await pressControl("Publish");
+  await pressButton("Publish");
 
   await screen.findByText("Publish with answer keys?");
   expect(stubServer.getRequests("publishActivity")).toEqual([]);
@@ -116,10 +120,10 @@ test("the shared link opens the activity in the student app", async () => {
   const sharing = { shareText: jest.fn().mockResolvedValue() };
   const activity = await openActivity({ state: "published" }, { sharing });
 
-  await pressControl(/Share link with students/);
+  await pressButton(/Share link with students/);
 
   expect(sharing.shareText).toHaveBeenCalledWith(
-    expect.stringContaining(`rostrum-student://activities/${activity.id}`),
+    expect.stringContaining(`${stubServer.url}/activities/${activity.id}`),
   );
 });
 
@@ -152,8 +156,8 @@ test("the import preview merges the parser's and the server's rejections in line
     },
   });
 
-  await pressControl("Import questions");
-  await pressControl("Choose file");
+  await pressButton("Import questions");
+  await pressButton("Choose file");
 
   const reasons = await screen.findAllByText(/are the same|aren't supported/);
   expect(reasons.map((reason) => reason.props.children)).toEqual([

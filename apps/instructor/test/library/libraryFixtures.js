@@ -1,4 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { testAccount } from "../../../../dev/jest/screenTest";
 
 export const CREATED_AT = "2027-01-04T09:00:00.000Z";
@@ -45,7 +44,3 @@ export const activitySummary = {
   postId: null,
   createdAt: CREATED_AT,
 };
-
-export async function pressControl(name, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}

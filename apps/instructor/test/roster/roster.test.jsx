@@ -1,11 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { setOnline, stubServer } from "../../../../dev/jest/screenTest";
+import {
+  pressButton,
+  setOnline,
+  stubServer,
+} from "../../../../dev/jest/screenTest";
 import {
   classRecord,
   linkedStudent,
   openClass,
-  pressButton,
   studentWithAccount,
   unlinkedStudent,
 } from "../classes/classFixtures";

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import pick from "lodash/pick";
-import { stubServer } from "../../../../dev/jest/screenTest";
-import {
-  linkedStudent,
-  openClass,
-  pressButton,
-} from "../classes/classFixtures";
+import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
+import { linkedStudent, openClass } from "../classes/classFixtures";
 
 const ROSTER_TEXT = "student_id,name,grade\nS1,Elif Yılmaz,91";
 

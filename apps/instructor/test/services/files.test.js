@@ -8,6 +8,10 @@ import { pickFileBytes } from "../../utils/pickFileBytes";
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
+  Directory: jest.fn((...segments) => ({
+    uri: segments.join("/"),
+    create: jest.fn(),
+  })),
   Paths: { cache: "file:///cache" },
   File: Object.assign(jest.fn(), {
     downloadFileAsync: jest.fn(async (url, file) => file),
@@ -19,7 +23,7 @@ function mockPickedFile(file) {
     canceled: false,
     assets: [{ name: "roster.csv", uri: "file:///cache/1.csv" }],
   });
-  File.mockImplementation(() => file);
+  File.mockImplementation(() => ({ delete: jest.fn(), ...file }));
 }
 
 test("pickFileBytes returns the name and bytes of the picked file", async () => {
@@ -27,6 +31,19 @@ test("pickFileBytes returns the name and bytes of the picked file", async () => 
   mockPickedFile({ size: 1, bytes: async () => bytes });
 
   expect(await pickFileBytes(files)).toEqual({ name: "roster.csv", bytes });
+});
+
+test("pickFileBytes deletes the cached copy of the picked file", async () => {
+  const deleteFile = jest.fn();
+  mockPickedFile({
+    size: 1,
+    bytes: async () => Uint8Array.of(65),
+    delete: deleteFile,
+  });
+
+  await pickFileBytes(files);
+
+  expect(deleteFile).toHaveBeenCalled();
 });
 
 test("pickFileBytes returns null when the picker is canceled", async () => {
@@ -52,7 +69,9 @@ test("pickFileBytes reports a read failure as file_unreadable", async () => {
 });
 
 test("downloadFile overwrites an earlier download in the cache directory", async () => {
-  File.mockImplementation((...segments) => ({ uri: segments.join("/") }));
+  File.mockImplementation((directory, name) => ({
+    uri: `${directory.uri}/${name}`,
+  }));
 
   await files.downloadFile({
     url: "https://rostrum.example/file",
@@ -61,7 +80,7 @@ test("downloadFile overwrites an earlier download in the cache directory", async
 
   expect(File.downloadFileAsync).toHaveBeenCalledWith(
     "https://rostrum.example/file",
-    { uri: "file:///cache/report.pdf" },
+    { uri: "file:///cache/downloads/report.pdf" },
     { idempotent: true },
   );
 });

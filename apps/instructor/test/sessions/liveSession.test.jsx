@@ -1,11 +1,14 @@
 import { setTimeout } from "node:timers/promises";
 import { screen } from "@testing-library/react-native";
 import { QrCodeSvg } from "react-native-qr-svg";
-import { emitEvent, stubServer } from "../../../../dev/jest/screenTest";
+import {
+  emitEvent,
+  pressButton,
+  stubServer,
+} from "../../../../dev/jest/screenTest";
 import CheckInPanel from "../../components/sessions/CheckInPanel";
 import {
   openLiveSession,
-  pressControl,
   record,
   session,
   setServerClock,
@@ -108,7 +111,7 @@ test("a burst of check-ins encodes each QR payload once", async () => {
 test("pressing the QR hides the controls", async () => {
   await openLiveSession();
 
-  await pressControl("Check-in QR code");
+  await pressButton("Check-in QR code");
 
   expect(screen.queryByText("End session")).toBeNull();
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   stubServer,
   testAccount,
@@ -116,14 +117,10 @@ export function stubSession({ isLive }) {
   setServerClock(0);
 }
 
-export async function pressControl(name, role = "button") {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 /** Resolves with the services that the app received. */
 export async function openLiveSession() {
   const services = await renderApp(App);
-  await pressControl("Return to the live session");
+  await pressButton("Return to the live session");
   await screen.findByText("See all");
   return services;
 }

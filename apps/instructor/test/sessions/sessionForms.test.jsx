@@ -1,21 +1,17 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   setOnline,
   stubServer,
 } from "../../../../dev/jest/screenTest";
 import App from "../../App";
-import {
-  openLiveSession,
-  pressControl,
-  session,
-  stubSession,
-} from "./sessionFixtures";
+import { openLiveSession, session, stubSession } from "./sessionFixtures";
 
 async function openSessionStart() {
   stubSession({ isLive: false });
   await renderApp(App);
-  await pressControl("Start a session");
+  await pressButton("Start a session");
   await screen.findByText("Mode");
 }
 
@@ -23,7 +19,7 @@ test("the start form submits the class's default mode and a threshold of 10", as
   stubServer.setResponse("startSession", session);
   await openSessionStart();
 
-  await pressControl("Start session");
+  await pressButton("Start session");
 
   await screen.findByLabelText("Check-in QR code");
   expect(stubServer.getRequests("startSession")).toMatchObject([
@@ -37,7 +33,7 @@ test("session_already_live opens that session", async () => {
   });
   await openSessionStart();
 
-  await pressControl("Start session");
+  await pressButton("Start session");
 
   expect(await screen.findByLabelText("Check-in QR code")).toBeOnTheScreen();
 });
@@ -53,13 +49,13 @@ test("Start session is disabled offline", async () => {
 test("the settings form rejects a fractional threshold", async () => {
   stubSession({ isLive: true });
   await openLiveSession();
-  await pressControl("Session settings");
+  await pressButton("Session settings");
 
   await fireEvent.changeText(
     await screen.findByLabelText("Late after (minutes)"),
     "2.5",
   );
-  await pressControl("Save");
+  await pressButton("Save");
 
   expect(
     await screen.findByText("Enter a whole number from 0 to 720"),
@@ -71,11 +67,11 @@ test("the past session form shows start_in_future", async () => {
   stubServer.setResponse("listSessions", { items: [] });
   stubServer.setError("recordPastSession", 400, "start_in_future");
   await renderApp(App, { services: { DatePicker: () => null } });
-  await pressControl(/^Biology 101/);
-  await pressControl("Sessions", "radio");
-  await pressControl("Record a past session");
+  await pressButton(/^Biology 101/);
+  await pressButton("Sessions", "radio");
+  await pressButton("Record a past session");
 
-  await pressControl("Record session");
+  await pressButton("Record session");
 
   expect(
     await screen.findByText("Choose a time that has already passed"),

@@ -1,8 +1,6 @@
-import { formatDate } from "@rostrum/ui";
+import { formatDate, MS_PER_DAY } from "@rostrum/ui";
 
 // An ISO date ("2027-01-11") is a calendar day without a time zone.
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** Returns the ISO date of `time` in `timeZone`, which defaults to the device's zone. */
 export function toIsoDate(time, timeZone) {

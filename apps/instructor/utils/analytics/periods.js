@@ -14,7 +14,8 @@ export function getPeriodRange({ dayCount, timeZone, from, to }) {
 }
 
 export function formatPeriod(period) {
-  if (period.dayCount)
+  if (period.dayCount) {
     return t("analytics:period.lastDays", { count: period.dayCount });
+  }
   return period.from ? formatDateRange(period) : t("analytics:period.default");
 }

@@ -19,8 +19,9 @@ function getNodeText(node) {
   if (node.type !== "tag") return "";
   const text = node.children.map(getNodeText).join("");
   // Without a marker, 10<sup>3</sup> would read as 103.
-  if (node.name === "sup")
+  if (node.name === "sup") {
     return /^-?\w+$/.test(text) ? `^${text}` : `^(${text})`;
+  }
   return BLOCK_TAGS.includes(node.name) ? `\n${text}\n` : text;
 }
 

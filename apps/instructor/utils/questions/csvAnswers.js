@@ -63,10 +63,12 @@ function readChoiceAnswers(type, choices, key) {
   const candidates = references.map((reference) =>
     resolveReference(reference, choices),
   );
-  if (candidates.some((indexes) => indexes.length === 0))
+  if (candidates.some((indexes) => indexes.length === 0)) {
     return { reason: "key_out_of_range" };
-  if (candidates.some((indexes) => indexes.length > 1))
+  }
+  if (candidates.some((indexes) => indexes.length > 1)) {
     return { reason: "key_ambiguous" };
+  }
 
   const texts = choices.map((choice) => choice.text);
   const correct = candidates.flat();
@@ -90,19 +92,22 @@ export function readCsvAnswers({ typeName, choices, key }) {
   if (!type) return { reason: "unknown_type" };
 
   const acceptedAnswers = splitCell(key, /[|\n]/);
-  if (type === "short_text" || type === "rating")
+  if (type === "short_text" || type === "rating") {
     return { type, acceptedAnswers };
+  }
   if (choices.length > 0) return readChoiceAnswers(type, choices, key);
-  if (type === "single" || type === "multiple")
+  if (type === "single" || type === "multiple") {
     return { reason: "too_few_choices" };
+  }
 
   const correct = findIndexes(TRUE_FALSE_WORDS, (words) =>
     words.includes(key.toLowerCase()),
   );
-  if (type === "true_false")
+  if (type === "true_false") {
     return key !== "" && correct.length === 0
       ? { reason: "key_out_of_range" }
       : { type, correct };
+  }
   if (typeName !== "") return { reason: "too_few_choices" };
   // Without a type, "F" is a short answer, such as the symbol of fluorine.
   return correct.length > 0 && key.length > 1

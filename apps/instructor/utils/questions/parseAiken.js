@@ -37,8 +37,9 @@ function groupLines(lines) {
 function getAnswerFields({ choices, answer }) {
   if (choices.length === 0) return { reason: "not_a_question" };
   const letters = choices.map((choice) => choice.letter);
-  if (!LETTERS.startsWith(letters.join("")))
+  if (!LETTERS.startsWith(letters.join(""))) {
     return { reason: "choices_out_of_order" };
+  }
 
   const keyLetters = answer?.toUpperCase().match(/[^\s,;.)]+/g);
   if (!keyLetters) return { reason: "answer_line_missing" };

@@ -13,8 +13,9 @@ function readRow({ lineNumber, cells }, columns) {
     cells[columns.findIndex((column) => column.field === field)] ?? "";
   const prompt = getCell("prompt");
   // An unquoted delimiter shifts the later cells, and with them the key.
-  if (cells.slice(columns.length).some(Boolean))
+  if (cells.slice(columns.length).some(Boolean)) {
     return { lineNumber, prompt, reason: "extra_cells" };
+  }
 
   // A note or total below the table fills only one cell.
   const hasOnlyPrompt =

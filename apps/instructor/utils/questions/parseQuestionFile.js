@@ -39,10 +39,12 @@ function parseText(text, fileName) {
   if (text.trim() === "") return { rows: [] };
   if (/\.[ct]sv$/i.test(fileName)) return parseQuestionCsv(text);
   const hasGiftName = /\.gift$/i.test(fileName);
-  if (!hasGiftName && AIKEN_ANSWER_PATTERN.test(text))
+  if (!hasGiftName && AIKEN_ANSWER_PATTERN.test(text)) {
     return { rows: parseAiken(text) };
-  if (hasGiftName || GIFT_ANSWER_PATTERN.test(text))
+  }
+  if (hasGiftName || GIFT_ANSWER_PATTERN.test(text)) {
     return { rows: parseGift(text) };
+  }
   return parseQuestionCsv(text);
 }
 
@@ -53,11 +55,12 @@ function parseText(text, fileName) {
 export function parseQuestionFile({ name, bytes }) {
   const { rows, ignoredColumns = [] } = parseText(readText(bytes), name);
   if (rows.length > MAX_QUESTION_COUNT) throw createTooManyQuestionsError();
-  if (rows.length === 0)
+  if (rows.length === 0) {
     throw new FileError({
       code: "no_questions_found",
       message: "The file has no questions.",
     });
+  }
   return {
     ignoredColumns,
     rows: rows.filter((row) => !row.reason),

@@ -41,29 +41,35 @@ function findChoicesError(choices, { type }) {
     (choice) => choice.isCorrect && !getChoiceText(choice),
   );
   if (texts.length < MIN_CHOICES) return t("questions:reasons.too_few_choices");
-  if (emptyKeyIndex !== -1)
+  if (emptyKeyIndex !== -1) {
     return t("questions:editor.emptyKey", {
       letter: formatChoiceLetter(emptyKeyIndex),
     });
-  if (uniq(texts).length < texts.length)
+  }
+  if (uniq(texts).length < texts.length) {
     return t("questions:reasons.choice_repeated");
-  if (texts.some((text) => text.length > MAX_ANSWER_LENGTH))
+  }
+  if (texts.some((text) => text.length > MAX_ANSWER_LENGTH)) {
     return t("questions:reasons.choice_too_long");
+  }
 }
 
 function findAcceptedAnswersError(text, { type }) {
   const answers = type === "short_text" ? splitList("\n", text) : [];
-  if (answers.length > MAX_ACCEPTED_ANSWERS)
+  if (answers.length > MAX_ACCEPTED_ANSWERS) {
     return t("questions:reasons.too_many_answers");
-  if (answers.some((answer) => answer.length > MAX_ANSWER_LENGTH))
+  }
+  if (answers.some((answer) => answer.length > MAX_ANSWER_LENGTH)) {
     return t("questions:reasons.answer_too_long");
+  }
 }
 
 function findTagsError(text) {
   const tags = splitTags(text);
   if (tags.length > MAX_TAGS) return t("questions:reasons.too_many_tags");
-  if (tags.some((tag) => tag.length > MAX_TAG_LENGTH))
+  if (tags.some((tag) => tag.length > MAX_TAG_LENGTH)) {
     return t("questions:reasons.tag_too_long");
+  }
 }
 
 /** `findError(value, formValues)` returns the message for an invalid value. */
@@ -126,10 +132,12 @@ function getAnswerFields({
   acceptedAnswersText,
 }) {
   if (type === "rating") return {};
-  if (type === "true_false")
+  if (type === "true_false") {
     return { correct: trueFalseIndex === null ? null : [trueFalseIndex] };
-  if (type === "short_text")
+  }
+  if (type === "short_text") {
     return { acceptedAnswers: splitList("\n", acceptedAnswersText) };
+  }
   const filledChoices = choices.filter(getChoiceText);
   return {
     choices: filledChoices.map(getChoiceText),

@@ -14,7 +14,8 @@ export function getMatchingWarning(
       layout: t(`reports:gradebook.layouts.${layout}`),
     });
   }
-  if (layout === "brightspace" && externalIdType !== "institution")
+  if (layout === "brightspace" && externalIdType !== "institution") {
     return t("reports:gradebook.missingInstitutionIds");
+  }
   return null;
 }

@@ -75,7 +75,7 @@ export function isHeaderRow(cells) {
   );
 }
 
-/** Exports can include an ID column that the institution never fills, so an empty one is passed over. */
+/** Exports can include an ID column that the institution never fills, so an empty one is skipped. */
 export function detectColumnMapping(headerCells, studentRecords) {
   const idColumns = findColumns(headerCells, [...ID_TITLES, ...EMAIL_TITLES]);
   const hasValues = (index) =>

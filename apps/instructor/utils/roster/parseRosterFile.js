@@ -39,7 +39,9 @@ function partitionRecords(records, { header, isCanvasGradebook }) {
         reason,
         text: cells.filter(Boolean).slice(0, 2).join(" "),
       });
-    } else studentRecords.push(record);
+    } else {
+      studentRecords.push(record);
+    }
   }
   return { studentRecords, skippedRows };
 }

@@ -21,7 +21,7 @@ export default function ZoomControl({ value, onChange }) {
         onPress={() => changeZoom(-BUTTON_STEP)}
       />
       <Slider
-        aria-label={t("scan.zoom")}
+        accessibilityLabel={t("scan.zoom")}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(100 * value)}

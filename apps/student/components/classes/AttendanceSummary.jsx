@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 /** Card content: `title` above the student's attendance count, rate and bar. */
 export default function AttendanceSummary({ title, enrollment }) {
   const { t } = useTranslation("classes");
-  const { attendedCount, countedCount, attendanceRate } = enrollment;
+  const { attendedCount, recordCount, attendanceRate } = enrollment;
   const hasRate = attendanceRate !== null;
 
   return (
@@ -16,7 +16,7 @@ export default function AttendanceSummary({ title, enrollment }) {
             {title}
           </Text>
           <Text variant="caption">
-            {t("attended", { attendedCount, count: countedCount })}
+            {t("attended", { attendedCount, count: recordCount })}
           </Text>
         </View>
         {hasRate && (

@@ -17,7 +17,7 @@ export default function EnrolledClass({ enrollment }) {
   const { t } = useTranslation("classes");
   const [section, setSection] = useState("attendance");
   const { confirmCancellation } = useUndoLink(enrollment);
-  const { classId, initials, canUndoLink, countedCount, liveSession } =
+  const { classId, initials, canUndoLink, recordCount, liveSession } =
     enrollment;
   const SectionList = LISTS_BY_SECTION[section];
 
@@ -31,7 +31,7 @@ export default function EnrolledClass({ enrollment }) {
         />
       )}
       {liveSession && <LiveSessionCard enrollment={enrollment} />}
-      {countedCount > 0 && (
+      {recordCount > 0 && (
         <Card>
           <AttendanceSummary
             title={t("yourAttendance")}

@@ -1,4 +1,5 @@
 import {
+  describeActivity,
   EmptyState,
   hasQueryContent,
   joinDetails,
@@ -11,7 +12,6 @@ import partition from "lodash/partition";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useTranslation } from "react-i18next";
 import { useOwnRuns } from "../../hooks/runs/useRunLists";
-import { describeActivity } from "../../utils/runState";
 import EndedRunRow from "./EndedRunRow";
 import OpenRunCard from "./OpenRunCard";
 
@@ -38,7 +38,7 @@ export default function ClassRunList({ classId, header }) {
                 key={activity.id}
                 title={activity.title}
                 subtitle={joinDetails(
-                  describeActivity(activity),
+                  describeActivity(activity.kind, activity.questionCount),
                   t("list.notOpen"),
                 )}
               />

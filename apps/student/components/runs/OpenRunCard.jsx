@@ -1,11 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { Badge, Card, formatDate, Icon, Row, Text } from "@rostrum/ui";
+import {
+  Badge,
+  Card,
+  describeActivity,
+  formatDate,
+  Icon,
+  Row,
+  Text,
+} from "@rostrum/ui";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
-import { describeActivity, hasUnstartedQuestion } from "../../utils/runState";
+import { hasUnstartedQuestion } from "../../utils/runState";
 
 export default function OpenRunCard({ run }) {
   const { t } = useTranslation("runs");
@@ -34,7 +42,9 @@ export default function OpenRunCard({ run }) {
         <Icon icon={ChevronRight} />
       </Row>
       <Text variant="subtitle">{run.title}</Text>
-      <Text variant="caption">{describeActivity(run)}</Text>
+      <Text variant="caption">
+        {describeActivity(run.kind, run.questionCount)}
+      </Text>
       {!isLive && (
         <Text variant="label">
           {t("closes", { time: formatDate(run.closesAt, "dateTime") })}

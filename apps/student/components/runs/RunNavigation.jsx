@@ -2,11 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useActivityLinks } from "../../hooks/runs/useActivityLinks";
+import { useOpenRun } from "../../hooks/runs/useOpenRun";
 import { useRunSync } from "../../hooks/runs/useRunSync";
 
 /** Shows each open question once without a tap, and once more after a check-in. */
 export default function RunNavigation() {
   const navigation = useNavigation();
+  const openRun = useOpenRun();
   const [shownQuestionIds] = useState(() => new Set());
   const checkInRouteKeyRef = useRef(null);
 
@@ -24,7 +26,7 @@ export default function RunNavigation() {
     if (shownQuestionIds.has(state.question.id)) return;
     shownQuestionIds.add(state.question.id);
     Keyboard.dismiss();
-    navigation.navigate("Run", { runId: state.run.id }, { pop: true });
+    openRun(state.run.id);
   });
 
   return null;

@@ -43,7 +43,7 @@ export default function RunQuestion({ state, refetchState }) {
   });
   useAnnouncement(isAnswering && `${position}. ${question.prompt}`);
 
-  // The server may know more: newly granted extra time, or an answer from an earlier round.
+  // The event omits per-student state: newly granted extra time, or an answer from an earlier round.
   useEffect(() => {
     if (phase === "time_up") refetchState();
   }, [phase, question.closedAt, refetchState]);

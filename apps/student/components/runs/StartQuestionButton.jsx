@@ -12,8 +12,9 @@ export default function StartQuestionButton({ state }) {
   const { run, question, nextQuestionIndex } = state;
   const startQuestion = useStartQuestion(run.id);
 
-  if (nextQuestionIndex === null)
+  if (nextQuestionIndex === null) {
     return <Button label={t("common:done")} onPress={navigation.goBack} />;
+  }
   return (
     <>
       <FormError

@@ -25,8 +25,9 @@ async function requestOutcome(body) {
       checkedInAt,
     };
   } catch (error) {
-    if (EXISTING_RECORD_CODES.includes(error.code))
+    if (EXISTING_RECORD_CODES.includes(error.code)) {
       return { outcome: error.code, ...error.details };
+    }
     if (CONNECTION_ERROR_CODES.includes(error.code)) {
       throw new ApiError({
         code: "check_in_unconfirmed",

@@ -28,7 +28,7 @@ function useDelayedListRefresh() {
   };
 }
 
-/** Keeps the cached runs in step with the server, and calls `onLiveState(state)` whenever a live run's state is confirmed. */
+/** Synchronizes the cached runs with the server, and calls `onLiveState(state)` whenever a live run's state is confirmed. */
 export function useRunSync(onLiveState) {
   const queryClient = useQueryClient();
   const openRuns = useOpenRuns().data;

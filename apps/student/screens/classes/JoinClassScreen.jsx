@@ -24,7 +24,7 @@ const validationSchema = object({
   externalId: defineText(254),
 });
 
-/** `joinCode` travels through the class screen's params, so that correcting an ID needs no retyping. */
+/** `joinCode` is passed through the class screen's params, so that correcting an ID needs no retyping. */
 export default function JoinClassScreen({ navigation, route }) {
   const { t } = useTranslation("classes");
   const { haptics } = useServices();

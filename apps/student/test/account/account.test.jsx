@@ -3,11 +3,11 @@ import { getAccountStorageKey } from "@rostrum/api";
 import {
   fireEvent,
   screen,
-  userEvent,
   waitFor,
   within,
 } from "@testing-library/react-native";
 import {
+  pressButton,
   renderApp,
   stubServer,
   testAccount,
@@ -15,10 +15,6 @@ import {
 import App from "../../App";
 
 const STORAGE_KEY = getAccountStorageKey(testAccount.id, "unsent");
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { AppState, Linking, Platform } from "react-native";
-import { renderApp, stubServer } from "../../../../dev/jest/screenTest";
+import {
+  pressButton,
+  renderApp,
+  stubServer,
+} from "../../../../dev/jest/screenTest";
 import App from "../../App";
 import { scanner } from "../../services/scanner";
 
@@ -30,10 +34,6 @@ const confirmation = {
 
 const createPayload = (windowIndex) =>
   `${confirmation.sessionId}.${windowIndex}.signature`;
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openScanner(permission = GRANTED) {
   Camera.requestCameraPermissionsAsync.mockResolvedValue(permission);

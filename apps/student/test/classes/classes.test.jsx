@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   emitEvent,
+  pressButton,
   renderApp,
   stubServer,
 } from "../../../../dev/jest/screenTest";
@@ -20,14 +21,10 @@ const enrollment = {
   initials: "A. D.",
   canUndoLink: true,
   attendedCount: 0,
-  countedCount: 0,
+  recordCount: 0,
   attendanceRate: null,
   liveSession: null,
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderEnrollment(overrides, attendanceRecords = []) {
   stubServer.setResponse("listEnrollments", {

@@ -36,7 +36,7 @@ const enrollment = {
   initials: "AD",
   canUndoLink: false,
   attendedCount: 0,
-  countedCount: 0,
+  recordCount: 0,
   attendanceRate: null,
   liveSession: null,
 };

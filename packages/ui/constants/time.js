@@ -1,0 +1,3 @@
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
