@@ -11,8 +11,9 @@ function findChromium() {
   );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error("Chromium is not on PATH; set CHROMIUM_PATH.");
+  }
   return executablePath;
 }
 
@@ -39,6 +40,7 @@ export default defineConfig({
   },
   projects: [
     { name: "tests", testDir: "tests" },
+    { name: "benchmarks", testDir: "benchmarks" },
     { name: "390", testDir: "screenshots" },
     {
       name: "320",

@@ -95,9 +95,11 @@ async function checkPermissions(appName) {
   for (const { $: attributes } of android.manifest.manifest[
     "uses-permission"
   ]) {
-    if (attributes["tools:node"] === "remove")
+    if (attributes["tools:node"] === "remove") {
       permissions.delete(attributes["android:name"]);
-    else permissions.add(attributes["android:name"]);
+    } else {
+      permissions.add(attributes["android:name"]);
+    }
   }
   const usageKeys = Object.keys(ios.infoPlist).filter(
     (key) => key.endsWith("UsageDescription") && key !== DEBUG_ONLY_IOS_KEY,

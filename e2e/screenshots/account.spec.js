@@ -4,14 +4,13 @@ import {
   TEST_PASSWORD,
 } from "../../server/test/support/factories.js";
 import {
-  captureWithText,
   getLatestResetCode,
   openAccount,
   submitSignIn,
 } from "../support/accountActions.js";
 import { fillField, pressButton } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 
 const LONG_NAME =
   "Maria de los Ángeles Fernández-Villanueva y Montenegro-Okafor";
@@ -22,17 +21,17 @@ for (const appName of ["instructor", "student"]) {
     await pressButton(page, "Sign in");
     await captureWithText(
       page,
-      "Enter your email",
       `${appName}-sign-in-invalid`,
+      "Enter your email",
     );
     await submitSignIn(page, "a.okafor@example.edu", TEST_PASSWORD);
     await captureWithText(
       page,
-      "Wrong email or password",
       `${appName}-sign-in-refused`,
+      "Wrong email or password",
     );
     await pressButton(page, /Create an account/);
-    await captureWithText(page, "Full name", `${appName}-sign-up`);
+    await captureWithText(page, `${appName}-sign-up`, "Full name");
   });
 }
 
@@ -41,18 +40,18 @@ test("password reset", async ({ app, openApp }) => {
   const page = await openApp("instructor");
   await fillField(page, "Email", email);
   await pressButton(page, "Forgot password?");
-  await captureWithText(page, "Reset password", "instructor-reset-email");
+  await captureWithText(page, "instructor-reset-email", "Reset password");
   await pressButton(page, "Send code");
   await fillField(page, "6-digit code", "4829");
   await pressButton(page, "Continue");
   await captureWithText(
     page,
-    "Enter the 6 digits from the email",
     "instructor-reset-code-invalid",
+    "Enter the 6 digits from the email",
   );
   await fillField(page, "6-digit code", getLatestResetCode(app));
   await pressButton(page, "Continue");
-  await captureWithText(page, "Choose a password", "instructor-reset-password");
+  await captureWithText(page, "instructor-reset-password", "Choose a password");
 });
 
 test("student account settings", async ({ app, openApp }) => {
@@ -62,25 +61,27 @@ test("student account settings", async ({ app, openApp }) => {
   });
   const page = await openApp("student", account);
   await openAccount(page, "student");
-  await captureWithText(page, "Settings", "student-account");
+  await captureWithText(page, "student-account", "Settings");
   await pressButton(page, "Edit name");
-  await captureWithText(page, "Full name", "student-edit-name");
+  await captureWithText(page, "student-edit-name", "Full name");
   await pressButton(page, "Back");
   await pressButton(page, "Sign out");
-  await captureWithText(page, "Sign out?", "student-sign-out");
+  await captureWithText(page, "student-sign-out", "Sign out?");
   await pressButton(page, "Cancel");
   await pressButton(page, "Change password");
   await fillField(page, "New password", "short");
   await pressButton(page, "Save password");
   await captureWithText(
     page,
-    "Enter a password",
     "student-change-password-invalid",
+    "Enter a password",
   );
 });
 
 test("student account deletion", async ({ app, openApp }) => {
-  const { student } = await createTaughtClass(app);
+  const { student, client } = await createTaughtClass(app);
+  // An open question would cover the tabs.
+  await client.endRun();
   const page = await openApp("student", student);
   async function openScreen() {
     await openAccount(page, "student");
@@ -88,7 +89,7 @@ test("student account deletion", async ({ app, openApp }) => {
   }
 
   await openScreen();
-  await captureWithText(page, "What stays", "student-delete-account");
+  await captureWithText(page, "student-delete-account", "What stays");
   await captureLoadStates(page, "student-delete-account", {
     urlPattern: "**/api/v1/account/deletion",
     openScreen,
@@ -102,14 +103,14 @@ test("instructor account deletion", async ({ app, openApp }) => {
   await pressButton(page, "Delete account");
   await captureWithText(
     page,
-    "Stored PDF reports",
     "instructor-delete-account",
+    "Stored PDF reports",
   );
   await fillField(page, "Your password", TEST_PASSWORD);
   await pressButton(page, "Delete my account");
   await captureWithText(
     page,
-    "Delete your account?",
     "instructor-delete-account-dialog",
+    "Delete your account?",
   );
 });

@@ -3,10 +3,10 @@ import {
   createClass,
   createStudent,
 } from "../../server/test/support/factories.js";
-import { captureWithText, openAccount } from "../support/accountActions.js";
+import { openAccount } from "../support/accountActions.js";
 import { fillField, pressButton, setAirplaneMode } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 
 const PROMPTS = [
   {
@@ -61,20 +61,20 @@ async function openAccountScreen(
 
 test("account from the free plan to a paid plan", async ({ app, openApp }) => {
   const page = await openAccountScreen({ app, openApp }, { studentCount: 48 });
-  await captureWithText(page, "48 of 60", "instructor-account");
+  await captureWithText(page, "instructor-account", "48 of 60");
   await pressButton(page, "Upgrade");
   await pressButton(page, /^Associate Professor/, "radio");
-  await captureWithText(page, "Choose Associate Professor", "instructor-plans");
+  await captureWithText(page, "instructor-plans", "Choose Associate Professor");
   await page.getByText(/^Every plan includes/).scrollIntoViewIfNeeded();
   await captureWithText(
     page,
-    "Analytics history",
     "instructor-plans-comparison",
+    "Analytics history",
   );
   await pressButton(page, "Choose Associate Professor");
-  await captureWithText(page, "48 of 1,000", "instructor-account-paid");
+  await captureWithText(page, "instructor-account-paid", "48 of 1,000");
   await setAirplaneMode(page, true);
-  await captureWithText(page, /^You're offline/, "instructor-account-offline");
+  await captureWithText(page, "instructor-account-offline", /^You're offline/);
 });
 
 test("account over its limits after the plan expired", async ({
@@ -89,7 +89,7 @@ test("account over its limits after the plan expired", async ({
       planExpiresAt: "2025-12-18T12:00:00Z",
     },
   );
-  await captureWithText(page, "120 of 60", "instructor-account-over-limit");
+  await captureWithText(page, "instructor-account-over-limit", "120 of 60");
   await captureLoadStates(page, "instructor-account", {
     urlPattern: "**/api/v1/billing/subscription",
     openScreen: () => openAccount(page, "instructor"),
@@ -122,7 +122,7 @@ for (const { name, text, details } of PROMPTS) {
       }),
     );
     await pressButton(page, "Save");
-    await captureWithText(page, text, `instructor-upgrade-${name}`);
+    await captureWithText(page, `instructor-upgrade-${name}`, text);
   });
 }
 
@@ -144,13 +144,13 @@ test("upgrade prompt with the comparison and a failed purchase", async ({
   await pressButton(page, "Compare plans");
   await captureWithText(
     page,
-    "Analytics history",
     "instructor-upgrade-comparison",
+    "Analytics history",
   );
   await pressButton(page, "Continue");
   await captureWithText(
     page,
-    /^The purchase didn't go through/,
     "instructor-upgrade-failed",
+    /^The purchase didn't go through/,
   );
 });

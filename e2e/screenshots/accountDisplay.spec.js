@@ -10,14 +10,10 @@ import {
   createLiveSession,
   startSession,
 } from "../../server/test/support/sessionFactories.js";
-import {
-  captureWithText,
-  openDisplay,
-  openPairedDisplay,
-} from "../support/accountActions.js";
+import { openDisplay, openPairedDisplay } from "../support/accountActions.js";
 import { fillField, pressButton } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 
 const CLASS_NAMES_BY_MODE = {
   in_class: "Biology 101",
@@ -72,9 +68,9 @@ test.describe("projector page", () => {
 
   test("pairing and disconnected", async ({ openPage }) => {
     const { page } = await openDisplay(openPage);
-    await captureWithText(page, "Pair this display", "display-pairing");
+    await captureWithText(page, "display-pairing", "Pair this display");
     await page.context().setOffline(true);
-    await captureWithText(page, "Disconnected", "display-disconnected");
+    await captureWithText(page, "display-disconnected", "Disconnected");
   });
 
   for (const [mode, name] of Object.entries(CLASS_NAMES_BY_MODE)) {
@@ -91,7 +87,7 @@ test.describe("projector page", () => {
         { app, openPage },
         { owner, classRecord },
       );
-      await captureWithText(page, name, `display-check-in-${mode}`);
+      await captureWithText(page, `display-check-in-${mode}`, name);
     });
   }
 
@@ -106,10 +102,10 @@ test.describe("projector page", () => {
         await display.client.openQuestion(),
         answers,
       );
-      await captureWithText(display.page, "21", `display-${type}-open`);
+      await captureWithText(display.page, `display-${type}-open`, "21");
       await display.client.closeQuestion();
       await display.client.revealQuestion();
-      await captureWithText(display.page, /%$/, `display-${type}-revealed`);
+      await captureWithText(display.page, `display-${type}-revealed`, /%$/);
     });
   }
 
@@ -133,7 +129,7 @@ test.describe("projector page", () => {
       );
       await client.closeQuestion();
       await client.revealQuestion();
-      await captureWithText(page, "Round 1", `display-${type}-two-rounds`);
+      await captureWithText(page, `display-${type}-two-rounds`, "Round 1");
     });
   }
 
@@ -159,12 +155,12 @@ test.describe("projector page", () => {
         questions: [question],
       },
     );
-    await captureWithText(page, "Get ready", "display-run-start");
+    await captureWithText(page, "display-run-start", "Get ready");
     await client.openQuestion();
-    await captureWithText(page, /Choose one/, "display-long-question");
+    await captureWithText(page, "display-long-question", /Choose one/);
     await client.closeQuestion();
     await client.revealQuestion();
-    await captureWithText(page, /Too few answers/, "display-withheld");
+    await captureWithText(page, "display-withheld", /Too few answers/);
   });
 });
 
@@ -177,14 +173,14 @@ test("pairing screen", async ({ app, openApp }) => {
   }
 
   await openScreen();
-  await captureWithText(page, "Pairing code", "instructor-displays");
+  await captureWithText(page, "instructor-displays", "Pairing code");
   await createPairedDisplay(app, owner, classRecord);
   await fillField(page, "Pairing code", "K7M4QX");
   await pressButton(page, "Pair display");
   await captureWithText(
     page,
-    /^That code doesn't match/,
     "instructor-displays-paired-invalid",
+    /^That code doesn't match/,
   );
   await captureLoadStates(page, "instructor-displays", {
     urlPattern: "**/api/v1/classes/*/displays",

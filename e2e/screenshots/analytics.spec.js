@@ -169,8 +169,9 @@ for (const { name, urlPattern, buttonNames } of loadStateCases) {
       urlPattern,
       async openScreen() {
         await openAnalyticsTab(page);
-        for (const buttonName of buttonNames)
+        for (const buttonName of buttonNames) {
           await pressButton(page, buttonName);
+        }
       },
     });
   });

@@ -6,9 +6,10 @@ import {
   postEdit,
 } from "../../server/test/support/sessionFactories.js";
 import { fillField, pressButton, setAirplaneMode } from "../support/actions.js";
-import { captureWithText, LONG_CLASS_NAME } from "../support/classes.js";
+import { LONG_CLASS_NAME } from "../support/classes.js";
 import { test } from "../support/fixtures.js";
 import { captureQr, scanQr } from "../support/qr.js";
+import { captureWithText } from "../support/screenshots.js";
 import { openLiveSession, openScanner } from "../support/sessions.js";
 
 async function typeCurrentCode(page, app, session) {

@@ -10,24 +10,23 @@ import {
   startSession,
 } from "../../server/test/support/sessionFactories.js";
 import {
+  confirmDialog,
+  expectText,
   fillField,
   getVisibleText,
   pressButton,
   setAirplaneMode,
 } from "../support/actions.js";
 import {
-  captureWithText,
   chooseClassAction,
-  confirmDialog,
   createClassWithHistory,
-  expectText,
   LONG_CLASS_NAME,
   LONG_STUDENT_NAME,
   openArchivedClasses,
   openClass,
 } from "../support/classes.js";
 import { expect, test } from "../support/fixtures.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 
 test("class list", async ({ app, openApp }) => {
   const owner = await createAccount(app, { plan: "professor" });
@@ -41,8 +40,9 @@ test("class list", async ({ app, openApp }) => {
   const session = await startSession(app, owner, classRecord);
   const page = await openApp("instructor", owner);
   await expectText(page, "0 / 6");
-  for (const student of students)
+  for (const student of students) {
     await postCurrentQr(app, { session, student });
+  }
 
   await captureWithText(page, "instructor-classes", "5 / 6");
   await captureLoadStates(page, "instructor-classes", {

@@ -4,24 +4,27 @@ import {
   createStudent,
 } from "../../server/test/support/factories.js";
 import {
+  confirmDialog,
+  expectText,
   fillField,
   getVisibleText,
   pickFile,
   pressButton,
 } from "../support/actions.js";
 import {
-  captureWithText,
   chooseClassAction,
-  confirmDialog,
   createClassWithHistory,
   createRosterFile,
-  expectText,
   getRosterPath,
   LONG_STUDENT_NAME,
   openClass,
 } from "../support/classes.js";
 import { test } from "../support/fixtures.js";
-import { captureLoadStates, captureScreen } from "../support/screenshots.js";
+import {
+  captureLoadStates,
+  captureScreen,
+  captureWithText,
+} from "../support/screenshots.js";
 
 async function openSampleClass({ app, openApp }) {
   const owner = await createAccount(app, { plan: "professor" });

@@ -6,17 +6,24 @@ import {
 } from "../../server/test/support/factories.js";
 import { requestJson } from "../../server/test/support/requests.js";
 import { startSession } from "../../server/test/support/sessionFactories.js";
-import { fillField, pressButton, setAirplaneMode } from "../support/actions.js";
 import {
-  captureWithText,
   confirmDialog,
-  createClassWithHistory,
   expectText,
+  fillField,
+  pressButton,
+  setAirplaneMode,
+} from "../support/actions.js";
+import {
+  createClassWithHistory,
   LONG_CLASS_NAME,
   openClass,
 } from "../support/classes.js";
 import { test } from "../support/fixtures.js";
-import { captureLoadStates, captureScreen } from "../support/screenshots.js";
+import {
+  captureLoadStates,
+  captureScreen,
+  captureWithText,
+} from "../support/screenshots.js";
 
 test("student class list and class screen", async ({ app, openApp }) => {
   const owner = await createAccount(app, { plan: "professor" });

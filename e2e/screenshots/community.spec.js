@@ -15,7 +15,7 @@ import {
 } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
 import {
-  captureWithText,
+  captureScrolledToText,
   createSampleQuestions,
   LONG_TITLE,
 } from "../support/libraryData.js";
@@ -92,89 +92,97 @@ async function openOwnProfile(page) {
 test("feed", async ({ app, openApp }) => {
   const page = await openAppWithFeed(app, openApp);
   await openFeed(page);
-  await captureWithText(page, "community", TITLE);
+  await captureScrolledToText(page, "community", TITLE);
   await pressButton(page, "Sort posts");
-  await captureWithText(page, "community-sort", "Most liked");
+  await captureScrolledToText(page, "community-sort", "Most liked");
   await pressButton(page, "Newest", "radio");
 
   await pressButton(page, "Following", "radio");
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "community-following-empty",
     "Follow other instructors",
   );
   await pressButton(page, "Browse all posts");
   await pressButton(page, "Mathematics", "radio");
-  await captureWithText(page, "community-empty", "Be the first to share");
+  await captureScrolledToText(page, "community-empty", "Be the first to share");
   await pressButton(page, "All", "radio");
   await fillField(page, "Search quizzes and polls", "volcano");
-  await captureWithText(page, "community-no-results", "No matches");
+  await captureScrolledToText(page, "community-no-results", "No matches");
 
   await setAirplaneMode(page, true);
   await pressButton(page, "Clear search");
-  await captureWithText(page, "community-offline", TITLE);
+  await captureScrolledToText(page, "community-offline", TITLE);
 });
 
 test("post", async ({ app, openApp }) => {
   const page = await openAppWithFeed(app, openApp);
   await openPost(page);
   await pressButton(page, /^Like/, "checkbox");
-  await captureWithText(page, "post", "2 likes");
+  await captureScrolledToText(page, "post", "2 likes");
   await pressButton(page, "Clear");
   await pressButton(page, /^Single choice/, "checkbox");
   await pressButton(page, "Import to my bank");
   await pressButton(page, "Select all");
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "post-partly-imported",
     "4 of 4 selected to import",
   );
 
   await pressButton(page, "2 comments", "radio");
-  await captureWithText(page, "post-comments", "Thank you for sharing these.");
+  await captureScrolledToText(
+    page,
+    "post-comments",
+    "Thank you for sharing these.",
+  );
   await pressButton(page, `Actions for the comment by ${LONG_NAME}`);
-  await captureWithText(page, "comment-menu", "Block author");
+  await captureScrolledToText(page, "comment-menu", "Block author");
   await pressButton(page, "Report comment");
-  await captureWithText(page, "content-report", "Something else");
+  await captureScrolledToText(page, "content-report", "Something else");
   await pressButton(page, "Spam or advertising");
-  await captureWithText(page, "content-report-sent", "Report sent. Thank you.");
+  await captureScrolledToText(
+    page,
+    "content-report-sent",
+    "Report sent. Thank you.",
+  );
 });
 
 test("another instructor's profile", async ({ app, openApp }) => {
   const page = await openAppWithFeed(app, openApp);
   await openPost(page);
   await pressButton(page, /^Mei Tanaka/);
-  await captureWithText(page, "profile", "Follow");
+  await captureScrolledToText(page, "profile", "Follow");
   await pressButton(page, "1 Follower");
-  await captureWithText(page, "followers", "Northfield College");
+  await captureScrolledToText(page, "followers", "Northfield College");
   await getVisibleText(page, "Northfield College").click();
   await pressButton(page, "Follow");
-  await captureWithText(page, "profile-followed", "Unfollow");
+  await captureScrolledToText(page, "profile-followed", "Unfollow");
 
   await pressButton(page, "More actions");
   await pressButton(page, "Block this person");
-  await captureWithText(page, "profile-block", "Block this person?");
+  await captureScrolledToText(page, "profile-block", "Block this person?");
   await pressButton(page, "Block");
   await openOwnProfile(page);
   await pressButton(page, "More actions");
   await pressButton(page, "Blocked people");
-  await captureWithText(page, "blocked", "Unblock");
+  await captureScrolledToText(page, "blocked", "Unblock");
   await pressButton(page, `Unblock ${LONG_NAME}`);
-  await captureWithText(page, "blocked-empty", "No one is blocked");
+  await captureScrolledToText(page, "blocked-empty", "No one is blocked");
 });
 
 test("own profile", async ({ app, openApp }) => {
   const page = await openApp("instructor", await createAccount(app));
   await openOwnProfile(page);
   await pressButton(page, "0 Following");
-  await captureWithText(page, "following-empty", "No one to show yet");
+  await captureScrolledToText(page, "following-empty", "No one to show yet");
   await pressButton(page, "Back");
 
   await pressButton(page, "Edit profile");
   await fillField(page, "Institution (optional)", "Riverside University");
-  await captureWithText(page, "profile-editor", "Display name");
+  await captureScrolledToText(page, "profile-editor", "Display name");
   await pressButton(page, "Save");
-  await captureWithText(page, "profile-own", "Riverside University");
+  await captureScrolledToText(page, "profile-own", "Riverside University");
 });
 
 for (const [name, urlPattern, openScreen] of [

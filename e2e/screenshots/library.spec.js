@@ -18,7 +18,7 @@ import {
 } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
 import {
-  captureWithText,
+  captureScrolledToText,
   createSampleQuestions,
   GIFT_PATH,
   LONG_TITLE,
@@ -54,26 +54,26 @@ async function openLibrary(app, openApp) {
 
 test("question bank", async ({ app, openApp }) => {
   const page = await openLibrary(app, openApp);
-  await captureWithText(page, "questions", QUESTION_BODY.prompt);
+  await captureScrolledToText(page, "questions", QUESTION_BODY.prompt);
 
   await pressButton(page, `Actions for ${QUESTION_BODY.prompt}`);
-  await captureWithText(page, "question-menu", "Delete");
+  await captureScrolledToText(page, "question-menu", "Delete");
   await pressButton(page, "Delete");
-  await captureWithText(page, "question-delete", "Delete this question?");
+  await captureScrolledToText(page, "question-delete", "Delete this question?");
   await pressButton(page, "Cancel");
 
   await pressButton(page, "Filter questions");
   await pressButton(page, "Rating", "radio");
   await pressButton(page, "#cells", "radio");
-  await captureWithText(page, "question-filters", "Done");
+  await captureScrolledToText(page, "question-filters", "Done");
   await pressButton(page, "Done");
   await pressButton(page, "Search questions", "searchbox");
-  await captureWithText(page, "questions-no-results", "No matches");
+  await captureScrolledToText(page, "questions-no-results", "No matches");
   await pressButton(page, "Remove filter Rating");
   await pressButton(page, "Remove filter #cells");
 
   await setAirplaneMode(page, true);
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "questions-offline",
     "You're offline. Showing saved data.",
@@ -83,24 +83,32 @@ test("question bank", async ({ app, openApp }) => {
 test("question editor", async ({ app, openApp }) => {
   const page = await openLibrary(app, openApp);
   await pressButton(page, /^Multiple choice/);
-  await captureWithText(page, "question-editor", "Choices");
+  await captureScrolledToText(page, "question-editor", "Choices");
   await pressButton(page, "Back");
 
   await pressButton(page, "Add a question");
-  await captureWithText(page, "question-editor-new", "Choices");
+  await captureScrolledToText(page, "question-editor-new", "Choices");
   await pressButton(page, "True or false", "radio");
-  await captureWithText(page, "question-editor-true-false", "Correct answer");
+  await captureScrolledToText(
+    page,
+    "question-editor-true-false",
+    "Correct answer",
+  );
   await pressButton(page, "Short answer", "radio");
-  await captureWithText(page, "question-editor-short-text", "Accepted answers");
+  await captureScrolledToText(
+    page,
+    "question-editor-short-text",
+    "Accepted answers",
+  );
   await pressButton(page, "Rating", "radio");
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "question-editor-rating",
     /^Students pick a rating/,
   );
   await pressButton(page, "Single choice", "radio");
   await pressButton(page, "Save question");
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "question-editor-errors",
     "It needs at least 2 choices",
@@ -111,43 +119,51 @@ test("empty library and question import", async ({ app, openApp }) => {
   const page = await openApp("instructor", await createAccount(app));
   await pressButton(page, "Library", "tab");
   await pressButton(page, "Activities", "radio");
-  await captureWithText(page, "activities-empty", "No quizzes or polls yet");
+  await captureScrolledToText(
+    page,
+    "activities-empty",
+    "No quizzes or polls yet",
+  );
   await pressButton(page, "Questions", "radio");
-  await captureWithText(page, "questions-empty", "Write your first question");
+  await captureScrolledToText(
+    page,
+    "questions-empty",
+    "Write your first question",
+  );
 
   await pressButton(page, "Import from a file");
-  await captureWithText(page, "question-import", "CSV");
+  await captureScrolledToText(page, "question-import", "CSV");
   await pickFile(page, "Choose file", {
     name: "roster.csv",
     mimeType: "text/csv",
     buffer: Buffer.from("Name,Email\n"),
   });
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "question-import-error",
     /^This file has no column/,
   );
   await pickFile(page, "Choose file", GIFT_PATH);
-  await captureWithText(page, "question-import-rejected", "Line 22");
+  await captureScrolledToText(page, "question-import-rejected", "Line 22");
   await getVisibleText(page, "Ready").click();
-  await captureWithText(page, "question-import-ready", "Line 6");
+  await captureScrolledToText(page, "question-import-ready", "Line 6");
 });
 
 test("draft activity", async ({ app, openApp }) => {
   const page = await openLibrary(app, openApp);
   await pressButton(page, "Activities", "radio");
-  await captureWithText(page, "activities", LONG_TITLE);
+  await captureScrolledToText(page, "activities", LONG_TITLE);
   await getVisibleText(page, LONG_TITLE).click();
-  await captureWithText(page, "activity-draft", "Sharing");
+  await captureScrolledToText(page, "activity-draft", "Sharing");
 
   await pressButton(page, "Publish");
-  await captureWithText(page, "activity-publish", "Run live later");
+  await captureScrolledToText(page, "activity-publish", "Run live later");
   await pressButton(page, /^Run live later/);
-  await captureWithText(page, "activity-published", "Published");
+  await captureScrolledToText(page, "activity-published", "Published");
   await pressButton(page, "More actions");
-  await captureWithText(page, "activity-menu", "Delete activity");
+  await captureScrolledToText(page, "activity-menu", "Delete activity");
   await pressButton(page, "Duplicate to a class");
-  await captureWithText(page, "activity-duplicate", "No class");
+  await captureScrolledToText(page, "activity-duplicate", "No class");
 });
 
 test("public activity", async ({ app, openApp }) => {
@@ -155,37 +171,37 @@ test("public activity", async ({ app, openApp }) => {
   await pressButton(page, "Classes", "tab");
   await getVisibleText(page, "Biology 101").click();
   await pressButton(page, "Activities", "radio");
-  await captureWithText(page, "class-activities", "Exit ticket");
+  await captureScrolledToText(page, "class-activities", "Exit ticket");
   await getVisibleText(page, "Exit ticket").click();
-  await captureWithText(page, "activity-public", "View in the community");
+  await captureScrolledToText(page, "activity-public", "View in the community");
   await pressButton(page, "Withdraw from the community");
-  await captureWithText(page, "activity-withdraw", "Withdraw this post?");
+  await captureScrolledToText(page, "activity-withdraw", "Withdraw this post?");
 });
 
 test("activity editor", async ({ app, openApp }) => {
   const page = await openLibrary(app, openApp);
   await pressButton(page, "Activities", "radio");
   await pressButton(page, "Add an activity");
-  await captureWithText(page, "activity-editor-new", "Title");
+  await captureScrolledToText(page, "activity-editor-new", "Title");
 
   await pressButton(page, "From bank");
   await pressButton(page, /^Single choice/, "checkbox");
   await pressButton(page, /^Multiple choice/, "checkbox");
-  await captureWithText(page, "question-picker", "Add 2 questions");
+  await captureScrolledToText(page, "question-picker", "Add 2 questions");
   await pressButton(page, "Add 2 questions");
   await fillField(page, "Title", "Cell structure check");
-  await captureWithText(page, "activity-editor", /^2\. Which of these/);
+  await captureScrolledToText(page, "activity-editor", /^2\. Which of these/);
 
   await pressButton(page, /^Public to the community/, "switch");
   await fillField(page, "Seconds per question", "5");
   await pressButton(page, "Save draft");
-  await captureWithText(
+  await captureScrolledToText(
     page,
     "activity-editor-errors",
     "Choose a category for the community",
   );
   await pressButton(page, /^Category/);
-  await captureWithText(page, "activity-category", "Other");
+  await captureScrolledToText(page, "activity-category", "Other");
 });
 
 async function openActivityList(page) {

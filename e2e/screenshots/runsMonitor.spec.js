@@ -10,13 +10,9 @@ import {
   setAirplaneMode,
 } from "../support/actions.js";
 import { expect, test } from "../support/fixtures.js";
-import {
-  captureWithText,
-  endRun,
-  openClassActivities,
-} from "../support/runActions.js";
+import { endRun, openClassActivities } from "../support/runActions.js";
 import { createLectureScenario } from "../support/runScenarios.js";
-import { captureScreen } from "../support/screenshots.js";
+import { captureScreen, captureWithText } from "../support/screenshots.js";
 
 test("live monitor", async ({ app, openApp }) => {
   const scenario = await createLectureScenario(app, {
@@ -27,37 +23,37 @@ test("live monitor", async ({ app, openApp }) => {
   const page = await openApp("instructor", scenario.owner);
   await pressButton(page, "Return to the live session");
   await pressButton(page, "Back to quiz");
-  await captureWithText(page, "Ready to start", "instructor-monitor-ready");
+  await captureWithText(page, "instructor-monitor-ready", "Ready to start");
 
   await scenario.answerAsClass(client, await client.openQuestion(0));
-  await captureWithText(page, "7 · 70%", "instructor-monitor-open");
+  await captureWithText(page, "instructor-monitor-open", "7 · 70%");
   await pressButton(page, "Close question");
   await captureWithText(
     page,
-    "Close before time is up?",
     "instructor-monitor-extra-time",
+    "Close before time is up?",
   );
   await pressButton(page, "Close now");
-  await captureWithText(page, "Ask again", "instructor-monitor-closed");
+  await captureWithText(page, "instructor-monitor-closed", "Ask again");
   await scenario.answerAsClass(client, await client.createRound(0), [
     ...Array(9).fill(CORRECT_ANSWER),
     INCORRECT_ANSWER,
   ]);
   await client.revealQuestion(0);
-  await captureWithText(page, "Revealed", "instructor-monitor-two-rounds");
+  await captureWithText(page, "instructor-monitor-two-rounds", "Revealed");
   await pressButton(page, "Change scoring");
   await expect(getVisibleText(page, "Answer key")).toBeVisible();
   await pressButton(page, "Back");
 
   await scenario.answerAsClass(client, await client.openQuestion(3));
-  await captureWithText(page, "4 · 40%", "instructor-monitor-text");
+  await captureWithText(page, "instructor-monitor-text", "4 · 40%");
   await pressButton(page, "More actions");
-  await captureWithText(page, "End quiz", "instructor-monitor-menu");
+  await captureWithText(page, "instructor-monitor-menu", "End quiz");
   await pressButton(page, /^How clear was/);
   await pressButton(page, "Close now");
   await expect(getVisibleText(page, "Question 5 of 5")).toBeVisible();
   await scenario.answerAsClass(client, await client.openQuestion(4));
-  await captureWithText(page, "3.9", "instructor-monitor-rating");
+  await captureWithText(page, "instructor-monitor-rating", "3.9");
 
   await pressButton(page, "Show check-in code");
   await pressButton(page, "Back to quiz");
@@ -65,11 +61,11 @@ test("live monitor", async ({ app, openApp }) => {
   await setAirplaneMode(page, true);
   await captureWithText(
     page,
-    "Live sessions need a connection",
     "instructor-monitor-offline",
+    "Live sessions need a connection",
   );
   await pressButton(page, "End quiz");
-  await captureWithText(page, "End this quiz?", "instructor-monitor-end");
+  await captureWithText(page, "instructor-monitor-end", "End this quiz?");
 });
 
 test("launch panel and anonymous poll", async ({ app, openApp }) => {
@@ -84,8 +80,8 @@ test("launch panel and anonymous poll", async ({ app, openApp }) => {
   await pressButton(page, "Launch activity");
   await captureWithText(
     page,
-    "Planned for this session",
     "instructor-launch-panel",
+    "Planned for this session",
   );
 
   await pressButton(page, /^Anonymous poll/, "switch");
@@ -93,8 +89,8 @@ test("launch panel and anonymous poll", async ({ app, openApp }) => {
   await pressButton(page, "Open first question");
   await captureWithText(
     page,
-    /^Anonymous results/,
     "instructor-monitor-anonymous",
+    /^Anonymous results/,
   );
   await endRun(page, { kind: "poll", choice: /^End without revealing/ });
   await captureScreen(page, "instructor-run-results-anonymous");
@@ -108,8 +104,8 @@ test("blocked launch", async ({ app, openApp }) => {
   await pressButton(page, "True or false");
   await captureWithText(
     page,
-    "True or false?",
     "instructor-monitor-quick-poll",
+    "True or false?",
   );
   await pressButton(page, "Back");
 
@@ -117,8 +113,8 @@ test("blocked launch", async ({ app, openApp }) => {
   await pressButton(page, "Run live");
   await captureWithText(
     page,
-    /^Another activity is live/,
     "instructor-run-launch-blocked",
+    /^Another activity is live/,
   );
   await pressButton(page, "Show it");
   await endRun(page, { kind: "poll" });
@@ -132,21 +128,21 @@ test("self-paced run", async ({ app, openApp }) => {
   const page = await openApp("instructor", owner);
   await openClassActivities(page);
   await pressButton(page, "Past results");
-  await captureWithText(page, "No results yet", "instructor-run-history-empty");
+  await captureWithText(page, "instructor-run-history-empty", "No results yet");
   await pressButton(page, "Choose an activity");
   await pressButton(page, /Two-minute exit ticket/);
   await pressButton(page, "Self-paced");
-  await captureWithText(page, "Closing date", "instructor-run-launch");
+  await captureWithText(page, "instructor-run-launch", "Closing date");
   await pressButton(page, "Open now");
-  await captureWithText(page, /12 not started/, "instructor-self-paced");
+  await captureWithText(page, "instructor-self-paced", /12 not started/);
 
   await pressButton(page, "Change");
   await fillField(page, "Closing date", "2020-01-01");
   await pressButton(page, "Save");
   await captureWithText(
     page,
-    "Choose a time in the future",
     "instructor-self-paced-time-error",
+    "Choose a time in the future",
   );
   await fillField(
     page,
@@ -156,7 +152,7 @@ test("self-paced run", async ({ app, openApp }) => {
   await pressButton(page, "Save");
   await expect(getVisibleText(page, /^Closes .*Mar 1/)).toBeVisible();
   await pressButton(page, "Back");
-  await captureWithText(page, "Run live", "instructor-activity-open-run");
+  await captureWithText(page, "instructor-activity-open-run", "Run live");
   await pressButton(page, "Back");
-  await captureWithText(page, "Past results", "instructor-class-open-runs");
+  await captureWithText(page, "instructor-class-open-runs", "Past results");
 });

@@ -1,9 +1,13 @@
 import { launchActivity } from "../../server/test/support/runFactories.js";
 import { fillField, getVisibleText, pressButton } from "../support/actions.js";
 import { expect, test } from "../support/fixtures.js";
-import { captureWithText, openClassActivities } from "../support/runActions.js";
+import { openClassActivities } from "../support/runActions.js";
 import { createLectureScenario } from "../support/runScenarios.js";
-import { captureLoadStates, captureScreen } from "../support/screenshots.js";
+import {
+  captureLoadStates,
+  captureScreen,
+  captureWithText,
+} from "../support/screenshots.js";
 
 async function createEndedQuiz(app) {
   const scenario = await createLectureScenario(app);
@@ -28,24 +32,24 @@ test("results and corrections", async ({ app, openApp }) => {
   const { owner } = await createEndedQuiz(app);
   const page = await openApp("instructor", owner);
   await openResults(page);
-  await captureWithText(page, "Ben Carter", "instructor-run-results");
+  await captureWithText(page, "instructor-run-results", "Ben Carter");
   await fillField(page, "Search name or ID", "zzz");
   await captureWithText(
     page,
-    "No matches",
     "instructor-run-results-no-results",
+    "No matches",
   );
   await fillField(page, "Search name or ID", "chen");
   await pressButton(page, /Chen Wei/);
-  await captureWithText(page, "Question 2", "instructor-run-student");
+  await captureWithText(page, "instructor-run-student", "Question 2");
   await pressButton(page, /^Excuse from this quiz/, "switch");
   await expect(page.getByRole("switch")).toBeChecked();
   await pressButton(page, "Back");
 
   await pressButton(page, "Questions", "radio");
-  await captureWithText(page, "Question 1", "instructor-run-results-questions");
+  await captureWithText(page, "instructor-run-results-questions", "Question 1");
   await pressButton(page, /^Question 1/);
-  await captureWithText(page, "Scoring", "instructor-run-question");
+  await captureWithText(page, "instructor-run-question", "Scoring");
   await pressButton(page, /^Answer key/);
   await pressButton(page, /Ribosome$/, "radio");
   await captureScreen(page, "instructor-run-question-key");
@@ -55,16 +59,17 @@ test("results and corrections", async ({ app, openApp }) => {
   await expect(page.getByRole("switch")).toBeChecked();
   await pressButton(page, "Back");
 
-  for (const number of [2, 3])
+  for (const number of [2, 3]) {
     await getVisibleText(page, `Question ${number}`).evaluate((element) =>
       element.scrollIntoView(),
     );
+  }
   await pressButton(page, /^Question 4/);
   await pressButton(page, /^mitochondrion/, "checkbox");
   await captureWithText(
     page,
-    "2 answers · Accepted",
     "instructor-run-question-text",
+    "2 answers · Accepted",
   );
 });
 
@@ -76,11 +81,11 @@ test("revealing and deleting results", async ({ app, openApp }) => {
   await pressButton(page, "Reveal all");
   await expect(getVisibleText(page, "Revealed to students")).toBeVisible();
   await pressButton(page, "Back");
-  await captureWithText(page, "average", "instructor-run-history");
+  await captureWithText(page, "instructor-run-history", "average");
 
   await pressButton(page, /^Cell structure check/);
   await pressButton(page, "Delete results");
-  await captureWithText(page, "Delete these results?", "instructor-run-delete");
+  await captureWithText(page, "instructor-run-delete", "Delete these results?");
   await pressButton(page, "Delete");
   await expect(getVisibleText(page, "No results yet")).toBeVisible();
 });

@@ -10,51 +10,54 @@ import {
 import { pressButton, setAirplaneMode } from "../support/actions.js";
 import { test } from "../support/fixtures.js";
 import {
-  captureWithText,
   enterAnswer,
   openClassActivities,
   submitAnswer,
 } from "../support/runActions.js";
 import { createLectureScenario } from "../support/runScenarios.js";
-import { captureLoadStates, captureScreen } from "../support/screenshots.js";
+import {
+  captureLoadStates,
+  captureScreen,
+  captureWithText,
+} from "../support/screenshots.js";
 
 test("live answer", async ({ app, openApp }) => {
   const scenario = await createLectureScenario(app);
   const { client } = await launchActivity(app, scenario);
   const page = await openApp("student", scenario.student);
   await openClassActivities(page);
-  await captureWithText(page, "Live now", "student-activities-live");
+  await captureWithText(page, "student-activities-live", "Live now");
   await pressButton(page, /Cell structure check/);
-  await captureWithText(page, "Get ready", "student-run-waiting");
+  await captureWithText(page, "student-run-waiting", "Get ready");
 
   await scenario.answerAsClass(client, await client.openQuestion(0));
   await enterAnswer(page, { choice: "Mitochondrion" });
   await captureScreen(page, "student-run-single");
   await pressButton(page, "Submit answer");
-  await captureWithText(page, "Answer submitted", "student-run-submitted");
+  await captureWithText(page, "student-run-submitted", "Answer submitted");
   await client.revealQuestion(0);
-  await captureWithText(page, "That's correct", "student-run-correct");
+  await captureWithText(page, "student-run-correct", "That's correct");
 
   await scenario.answerAsClass(client, await client.openQuestion(1));
   await enterAnswer(page, { choices: ["Nucleus", "Cell wall"] });
   await captureScreen(page, "student-run-multiple");
   await submitAnswer(page, {});
   await client.revealQuestion(1);
-  await captureWithText(page, "Not correct", "student-run-incorrect");
+  await captureWithText(page, "student-run-incorrect", "Not correct");
 
   await client.openQuestion(3);
   await enterAnswer(page, { text: "mitochondria" });
   await captureScreen(page, "student-run-text");
   await client.closeQuestion(3);
-  await captureWithText(page, "Time's up", "student-run-time-up");
+  await captureWithText(page, "student-run-time-up", "Time's up");
 
   await client.endRun();
-  await captureWithText(page, "Your score", "student-run-score");
+  await captureWithText(page, "student-run-score", "Your score");
   await pressButton(page, "Back");
-  await captureWithText(page, "Your results", "student-activities");
+  await captureWithText(page, "student-activities", "Your results");
   await pressButton(page, /^Cell structure check/);
   await setAirplaneMode(page, true);
-  await captureWithText(page, /^You're offline/, "student-run-score-offline");
+  await captureWithText(page, "student-run-score-offline", /^You're offline/);
 });
 
 test("refused answer", async ({ app, openApp }) => {
@@ -67,14 +70,14 @@ test("refused answer", async ({ app, openApp }) => {
   const page = await openApp("student", scenario.student);
   await enterAnswer(page, { choice: "False" });
   await pressButton(page, "Submit answer");
-  await captureWithText(page, /^You aren't checked in/, "student-run-refused");
+  await captureWithText(page, "student-run-refused", /^You aren't checked in/);
 
   await setAirplaneMode(page, true);
   await pressButton(page, "Submit answer");
   await captureWithText(
     page,
-    /^This needs a connection/,
     "student-run-offline",
+    /^This needs a connection/,
   );
 });
 
@@ -88,17 +91,17 @@ test("self-paced anonymous poll", async ({ app, openApp }) => {
   );
   const page = await openApp("student", student);
   await openClassActivities(page);
-  await captureWithText(page, "To answer", "student-activities-open");
+  await captureWithText(page, "student-activities-open", "To answer");
   await pressButton(page, /Two-minute exit ticket/);
-  await captureWithText(page, "Ready when you are", "student-run-self-paced");
+  await captureWithText(page, "student-run-self-paced", "Ready when you are");
 
   await pressButton(page, "Start poll");
   await enterAnswer(page, { choice: "4 out of 5" });
   await captureScreen(page, "student-run-rating");
   await pressButton(page, "Submit answer");
-  await captureWithText(page, "Done", "student-run-self-paced-done");
+  await captureWithText(page, "student-run-self-paced-done", "Done");
   await client.endRun();
-  await captureWithText(page, "Poll ended", "student-run-poll-ended");
+  await captureWithText(page, "student-run-poll-ended", "Poll ended");
 });
 
 test("empty activity list", async ({ app, openApp }) => {
@@ -110,7 +113,7 @@ test("empty activity list", async ({ app, openApp }) => {
 
   await openClassActivities(page);
 
-  await captureWithText(page, "No activities yet", "student-activities-empty");
+  await captureWithText(page, "student-activities-empty", "No activities yet");
 });
 
 test("run load states", async ({ app, openApp }) => {

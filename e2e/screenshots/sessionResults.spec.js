@@ -9,9 +9,8 @@ import {
   pressButton,
   setAirplaneMode,
 } from "../support/actions.js";
-import { captureWithText } from "../support/classes.js";
 import { expect, test } from "../support/fixtures.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 import {
   getCounter,
   getStudentRow,

@@ -11,10 +11,10 @@ import {
   pressButton,
   setAirplaneMode,
 } from "../support/actions.js";
-import { captureWithText, LONG_CLASS_NAME } from "../support/classes.js";
+import { LONG_CLASS_NAME } from "../support/classes.js";
 import { expect, test } from "../support/fixtures.js";
 import { captureQr } from "../support/qr.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 import { openLiveSession } from "../support/sessions.js";
 import { createAttendedSession } from "../support/sessionScenarios.js";
 

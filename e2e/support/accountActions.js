@@ -1,14 +1,7 @@
 import { parseResetCode } from "../../server/test/support/accountFactories.js";
 import { postPairing } from "../../server/test/support/displayFactories.js";
-import { fillField, getVisibleText, pressButton } from "./actions.js";
+import { fillField, pressButton } from "./actions.js";
 import { expect } from "./fixtures.js";
-import { captureScreen } from "./screenshots.js";
-
-/** Captures the screen once `text` is visible. */
-export async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 export function openAccount(page, appName) {
   return pressButton(page, "Account", appName === "student" ? "tab" : "button");

@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 /** Presses the control with accessible name `name`: an exact string or a RegExp. */
 export function pressButton(page, name, role = "button") {
   return page.getByRole(role, { name, exact: true }).click();
@@ -27,13 +29,22 @@ export async function pickFile(page, buttonName, file) {
 /** Cuts or restores the network. The bundle stays loadable, as on a phone, so `page.reload()` is an offline cold start. */
 export async function setAirplaneMode(page, isEnabled) {
   const bundlePattern = `${new URL(page.url()).origin}/**`;
-  if (isEnabled)
+  if (isEnabled) {
     await page.route(bundlePattern, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
+  }
   await page.context().setOffline(isEnabled);
   // NetInfo listens to this event, which Chromium's emulation does not always dispatch.
   await page.evaluate(() =>
     navigator.connection.dispatchEvent(new Event("change")),
   );
+}
+
+export function confirmDialog(page, label) {
+  return pressButton(page.getByRole("alertdialog"), label);
+}
+
+export function expectText(page, text) {
+  return expect(getVisibleText(page, text).first()).toBeVisible();
 }

@@ -6,9 +6,7 @@ import {
   createStudent,
   insertRow,
 } from "../../server/test/support/factories.js";
-import { getVisibleText, pressButton } from "./actions.js";
-import { expect } from "./fixtures.js";
-import { captureScreen } from "./screenshots.js";
+import { pressButton } from "./actions.js";
 
 export const LONG_CLASS_NAME =
   "Advanced Topics in Molecular and Evolutionary Cell Biology II";
@@ -123,18 +121,4 @@ export async function chooseClassAction(page, label) {
 export async function openArchivedClasses(page) {
   await pressButton(page, "Open menu");
   await pressButton(page, "Archived classes");
-}
-
-export function confirmDialog(page, label) {
-  return pressButton(page.getByRole("alertdialog"), label);
-}
-
-export function expectText(page, text) {
-  return expect(getVisibleText(page, text).first()).toBeVisible();
-}
-
-/** Waits for `text`, then captures the screen. */
-export async function captureWithText(page, name, text) {
-  await expectText(page, text);
-  await captureScreen(page, name);
 }

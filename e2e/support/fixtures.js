@@ -63,8 +63,9 @@ export const test = baseTest.extend({
         if (
           message.type() === "error" &&
           !NETWORK_LOG_PATTERN.test(message.text())
-        )
+        ) {
           errorMessages.push(message.text());
+        }
       });
       await page.goto(url);
       return page;

@@ -54,7 +54,7 @@ export async function createSampleQuestions(app, owner) {
 }
 
 /** Captures the instructor screen `name` once `text` is in view. */
-export async function captureWithText(page, name, text) {
+export async function captureScrolledToText(page, name, text) {
   const locator = getVisibleText(page, text).last();
   await locator.scrollIntoViewIfNeeded();
   await expect(locator).toBeInViewport();

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
-import { getVisibleText, setAirplaneMode } from "./actions.js";
+import { expectText, getVisibleText, setAirplaneMode } from "./actions.js";
 import { expect, test } from "./fixtures.js";
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
@@ -52,6 +52,12 @@ export async function captureScreen(page, name) {
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, projectName, `${name}.png`),
   });
+}
+
+/** Captures the screen once `text` is visible. */
+export async function captureWithText(page, name, text) {
+  await expectText(page, text);
+  await captureScreen(page, name);
 }
 
 async function restartWithoutCache(page) {

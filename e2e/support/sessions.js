@@ -1,5 +1,5 @@
-import { pressButton } from "./actions.js";
-import { confirmDialog, openClass } from "./classes.js";
+import { confirmDialog, pressButton } from "./actions.js";
+import { openClass } from "./classes.js";
 
 /** Cold-starts the instructor app and opens the live session. */
 export async function openLiveSession(openApp, staff) {

@@ -109,8 +109,9 @@ test("acceptance 7: ending a session shows the 5 students without a check-in as 
     "Elif Yılmaz",
     "Farid Haddad",
   ];
-  for (const name of absentNames)
+  for (const name of absentNames) {
     await createStudent(app, classRecord, { name });
+  }
   await postCurrentQr(app, { session, student });
   const page = await openLiveSession(openApp, owner);
 

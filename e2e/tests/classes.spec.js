@@ -4,16 +4,16 @@ import {
   createStudent,
 } from "../../server/test/support/factories.js";
 import {
+  confirmDialog,
+  expectText,
   fillField,
   pickFile,
   pressButton,
   setAirplaneMode,
 } from "../support/actions.js";
 import {
-  confirmDialog,
   createClassWithHistory,
   createRosterFile,
-  expectText,
   openArchivedClasses,
   openClass,
 } from "../support/classes.js";

@@ -4,12 +4,13 @@ import {
   createStudent,
 } from "../../server/test/support/factories.js";
 import { startSession } from "../../server/test/support/sessionFactories.js";
-import { fillField, getVisibleText, pressButton } from "../support/actions.js";
 import {
-  chooseClassAction,
   expectText,
-  openClass,
-} from "../support/classes.js";
+  fillField,
+  getVisibleText,
+  pressButton,
+} from "../support/actions.js";
+import { chooseClassAction, openClass } from "../support/classes.js";
 import { expect, test } from "../support/fixtures.js";
 import { captureQr, scanQr } from "../support/qr.js";
 

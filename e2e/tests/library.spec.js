@@ -26,10 +26,12 @@ async function openLibrary(openApp, owner) {
 }
 
 async function fillChoices(page, textsByLetter, correctLetters) {
-  for (const [letter, text] of Object.entries(textsByLetter))
+  for (const [letter, text] of Object.entries(textsByLetter)) {
     await fillField(page, `Choice ${letter}`, text);
-  for (const letter of correctLetters)
+  }
+  for (const letter of correctLetters) {
     await pressButton(page, `Choice ${letter} is correct`, "checkbox");
+  }
 }
 
 async function writeQuestion(page, typeLabel, fillAnswers) {
