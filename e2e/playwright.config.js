@@ -2,6 +2,9 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
 
+// These set their own viewport, so one project runs them.
+const PROJECTOR_TESTS = /projector page/;
+
 function findChromium() {
   const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(
     (directory) =>
@@ -44,11 +47,13 @@ export default defineConfig({
     { name: "390", testDir: "screenshots" },
     {
       name: "320",
+      grepInvert: PROJECTOR_TESTS,
       testDir: "screenshots",
       use: { viewport: { width: 320, height: 640 } },
     },
     {
       name: "430-large-text",
+      grepInvert: PROJECTOR_TESTS,
       testDir: "screenshots",
       use: { viewport: { width: 430, height: 932 } },
     },

@@ -61,11 +61,6 @@ async function openRunDisplay({ app, openPage }, options) {
 }
 
 test.describe("projector page", () => {
-  test.skip(
-    ({ viewport }) => viewport.width !== 390,
-    "The page has one viewport for all projects.",
-  );
-
   test("pairing and disconnected", async ({ openPage }) => {
     const { page } = await openDisplay(openPage);
     await captureWithText(page, "display-pairing", "Pair this display");

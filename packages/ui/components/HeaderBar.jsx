@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 60,
+    minHeight: theme.sizes.header,
     padding: theme.spacing.xs,
     backgroundColor: theme.colors.brand,
   },

@@ -13,7 +13,10 @@ function renderToast({ text1, isVisible, hide, props: { tone, action } }) {
   }
 
   return (
-    <View aria-hidden={!isVisible} style={styles.toastFrame}>
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.toastFrame, !(action && isVisible) && styles.passive]}
+    >
       <Notice
         message={text1}
         tone={tone}
@@ -49,17 +52,21 @@ export default function OverlayHost({ children }) {
         {children}
       </View>
       {dialog && <Dialog {...dialog} />}
-      <Toast config={toastConfig} topOffset={insets.top + theme.spacing.sm} />
+      <Toast
+        config={toastConfig}
+        topOffset={insets.top + theme.sizes.header + theme.spacing.sm}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  // Leaves the header's back and action buttons uncovered.
-  toastFrame: {
-    alignSelf: "stretch",
-    marginHorizontal: theme.sizes.touchTarget + theme.spacing.xs,
+  toastFrame: { alignSelf: "stretch", marginHorizontal: theme.spacing.sm },
+  // A toast without an action lets touches reach the controls under it.
+  passive: { pointerEvents: "none" },
+  toast: {
+    borderWidth: theme.borderWidth.thin,
+    boxShadow: `0 4px 16px ${theme.colors.shadow}`,
   },
-  toast: { borderWidth: theme.borderWidth.thin },
 });

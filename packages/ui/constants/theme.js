@@ -26,6 +26,7 @@ const colors = {
   switchTrack: "#948C80",
   backdrop: "#0E1F33",
   backdropTranslucent: "#0E1F33A0",
+  shadow: "#0E1F3350",
   camera: "#1C2530",
   qrModule: "#000000",
   qrBackground: "#FFFFFF",
@@ -53,7 +54,7 @@ export const theme = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { card: 5, input: 10, button: 12, sheet: 20, chip: 20, round: 999 },
   borderWidth: { thin: 1, outline: 2 },
-  sizes: { touchTarget: 44, control: 50, icon: 22, smallIcon: 16 },
+  sizes: { touchTarget: 44, control: 50, header: 60, icon: 22, smallIcon: 16 },
   opacity: { pressed: 0.7, disabled: 0.45 },
 
   // Squada One is for fixed text and figures only: it is uppercase, and its 1 looks like I.

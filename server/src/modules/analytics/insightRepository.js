@@ -18,19 +18,28 @@ export function findAbsentStudents(
   );
 }
 
-/** `wrongAnswer` is the most frequent incorrect answer, which `wrongAnswerCount` students gave. */
+/**
+ * A bank question that was asked in several runs appears once, with its lowest result.
+ * `wrongAnswer` is the most frequent incorrect answer, which `wrongAnswerCount` students gave.
+ */
 export function findMissedQuestions(database, { runIds, limit }) {
   return database.queryRows(
-    `WITH missed_questions AS (
-       SELECT question.run_id, question.question_index, counts.*,
+    `WITH lowest_results AS (
+       SELECT DISTINCT ON (coalesce(source.question_id, source.id))
+              question.run_id, question.question_index, counts.*,
               get_percent(counts.correct_count, counts.response_count) AS correct_rate
        FROM opened_questions question
+       JOIN run_questions source
+         ON (source.run_id, source.question_index, source.round_number) = (question.run_id, question.question_index, 1)
        CROSS JOIN LATERAL (
          SELECT count(*) AS response_count, count(*) FILTER (WHERE is_correct) AS correct_count
          FROM latest_responses
          WHERE run_id = question.run_id AND question_index = question.question_index
        ) counts
        WHERE question.run_id = ANY($1) AND question.is_scored AND counts.correct_count < counts.response_count
+       ORDER BY coalesce(source.question_id, source.id), correct_rate, source.opened_at DESC
+     ), missed_questions AS (
+       SELECT * FROM lowest_results
        ORDER BY correct_rate, response_count DESC, run_id, question_index
        LIMIT $2
      )

@@ -52,11 +52,11 @@ export async function submitReceipt(context, { accountId, receipt }) {
         `The subscription expired at ${expiresAt.toISOString()}.`,
       );
     }
-    // Likewise, it never lowers a plan from another source.
+    // A subscription never lowers a plan that an operator set.
     const isLowerPlan =
       PLAN_IDS.indexOf(plan) <
       PLAN_IDS.indexOf(getEffectivePlan(account, clock.now()));
-    if (isLowerPlan && account.subscriptionId !== subscriptionId) return;
+    if (isLowerPlan && account.subscriptionId === null) return;
 
     await updatePlan(transaction, {
       accountId,
