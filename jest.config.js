@@ -20,6 +20,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
   // Tests that render (.jsx) run on both platforms; the others do not depend on the platform.
   projects: [
     createProject("ios", ["**/*.test.js?(x)"]),

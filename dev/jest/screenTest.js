@@ -5,9 +5,9 @@ import {
   act,
   cleanup,
   configure,
-  fireEvent,
   render,
   screen,
+  userEvent,
   waitFor,
 } from "@testing-library/react-native";
 import { startStubServer } from "../stub-server";
@@ -92,7 +92,7 @@ export function setOnline(isOnline) {
 
 /** Presses the control once it is shown and enabled. */
 export async function pressButton(name, role = "button") {
-  await fireEvent.press(
+  await userEvent.press(
     await screen.findByRole(role, { name, disabled: false }),
   );
 }

@@ -39,6 +39,7 @@ test("a retried class creation sends the same id", async () => {
   await screen.findByText("Can't reach server");
 
   stubServer.setResponse("createClass", classRecord);
+  stubServer.setResponse("updateClass", classRecord);
   await pressButton("Create class");
 
   await screen.findByText("Class code");
