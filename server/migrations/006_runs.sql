@@ -84,3 +84,12 @@ CREATE TABLE run_excusals (
   PRIMARY KEY (run_id, student_id)
 );
 CREATE INDEX ON run_excusals (student_id);
+
+-- The cascade through `students` visits responses in random order; through `runs` it follows their storage order.
+CREATE FUNCTION delete_class_runs() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM runs WHERE class_id = OLD.id;
+  RETURN OLD;
+END $$;
+CREATE TRIGGER delete_class_runs BEFORE DELETE ON classes
+  FOR EACH ROW EXECUTE FUNCTION delete_class_runs();

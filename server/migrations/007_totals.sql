@@ -54,16 +54,22 @@ WHERE rounds.later_round_ids IS NULL OR NOT EXISTS (
     AND later_responses.student_id = responses.student_id
 );
 
--- Counts the `close_times` that are not before `checked_in_at`. The first branch avoids a subquery per student.
+-- Counts the `close_times` that are not before `checked_in_at`. Only latecomers need the loop.
 CREATE FUNCTION count_offered_questions(close_times timestamptz[], checked_in_at timestamptz)
 RETURNS integer
 LANGUAGE plpgsql IMMUTABLE STRICT
 AS $$
+DECLARE
+  close_time timestamptz;
+  offered_count integer := 0;
 BEGIN
   IF checked_in_at <= ALL (close_times) THEN
     RETURN cardinality(close_times);
   END IF;
-  RETURN (SELECT count(*) FROM unnest(close_times) close_time WHERE checked_in_at <= close_time);
+  FOREACH close_time IN ARRAY close_times LOOP
+    offered_count := offered_count + (checked_in_at <= close_time)::integer;
+  END LOOP;
+  RETURN offered_count;
 END
 $$;
 
