@@ -25,7 +25,9 @@ const LIVE_SESSIONS = `SELECT session.id, session.class_id, session.started_at, 
  */
 export function insertCheckIns(database, checkIns) {
   return database.queryRows(
-    `WITH live_session AS (${LIVE_SESSIONS} FOR KEY SHARE OF class FOR SHARE OF session)
+    {
+      name: "insertCheckIns",
+      text: `WITH live_session AS (${LIVE_SESSIONS} FOR KEY SHARE OF class FOR SHARE OF session)
      INSERT INTO attendance_records (session_id, student_id, account_id, status, method, checked_in_at, installation_id)
      SELECT check_in.session_id, check_in.member_id, check_in.account_id,
             get_check_in_status(live_session.started_at, live_session.late_after_min, check_in.checked_in_at),
@@ -42,6 +44,7 @@ export function insertCheckIns(database, checkIns) {
      ORDER BY check_in.session_id, check_in.member_id, check_in.position
      ON CONFLICT DO NOTHING
      RETURNING session_id, account_id, status`,
+    },
     toColumns(checkIns),
   );
 }

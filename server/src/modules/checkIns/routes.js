@@ -15,9 +15,9 @@ export default async function registerCheckInRoutes(app) {
     { schema: schemas.createCheckIn },
     async ({ accountId, receivedAt, body }, reply) => {
       const confirmation = await createCheckIn({
-        ...body,
         accountId,
         receivedAt,
+        ...body,
       });
       reply.code(confirmation.status === "pending" ? 202 : 201);
       return confirmation;

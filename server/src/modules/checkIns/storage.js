@@ -30,7 +30,7 @@ export async function storeCheckIns(database, checkIns) {
     const row = insertedRowsByKey.get(key);
     // Of duplicates in one batch, only the first is accepted.
     insertedRowsByKey.delete(key);
-    return row && { ...checkIn, status: row.status };
+    return row && { status: row.status, ...checkIn };
   });
 
   const refusedCheckIns = checkIns.filter(

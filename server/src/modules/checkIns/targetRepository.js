@@ -6,7 +6,9 @@ import groupBy from "lodash-es/groupBy.js";
 /** Resolves with one target per `{ sessionId, accountId }`, or `undefined` where the session takes no check-ins. */
 export async function findSessionTargets(database, lookups) {
   const targets = await database.queryRows(
-    `WITH live_session AS MATERIALIZED (
+    {
+      name: "findSessionTargets",
+      text: `WITH live_session AS MATERIALIZED (
        SELECT session.id AS session_id, session.class_id, session.qr_secret, class.name AS class_name
        FROM sessions session
        JOIN classes class ON class.id = session.class_id
@@ -25,6 +27,7 @@ export async function findSessionTargets(database, lookups) {
        LIMIT 1
      ) student ON true
      ORDER BY lookup.position`,
+    },
     [
       lookups.map((lookup) => lookup.sessionId),
       lookups.map((lookup) => lookup.accountId),
@@ -36,7 +39,9 @@ export async function findSessionTargets(database, lookups) {
 /** Resolves with one array of targets per account: the live sessions of the classes that it has joined or asked to join. */
 export async function findAccountTargets(database, accountIds) {
   const targets = await database.queryRows(
-    `SELECT membership.*, live_session.*
+    {
+      name: "findAccountTargets",
+      text: `SELECT membership.*, live_session.*
      FROM (
        SELECT account_id, class_id, id AS student_id, name AS student_name, NULL::uuid AS request_id
        FROM students WHERE account_id = ANY($1) AND status = 'enrolled'
@@ -52,6 +57,7 @@ export async function findAccountTargets(database, accountIds) {
        LIMIT 1
      ) live_session
      ORDER BY membership.student_id IS NULL`,
+    },
     [accountIds],
   );
   const targetsByAccountId = groupBy(targets, "accountId");

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
+import { LRUCache } from "lru-cache";
 import { isUuid } from "../../lib/formats.js";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "../../lib/time.js";
 
@@ -10,8 +11,18 @@ const FALLBACK_GRACE_MS = 15 * MS_PER_SECOND;
 const FALLBACK_CODE_LENGTH = 6;
 const PREFETCH_MS = 2 * MS_PER_MINUTE;
 
+// Every student of a burst presents the same code.
+const hmacCache = new LRUCache({ max: 2000 });
+
 function computeHmac(qrSecret, message) {
-  return createHmac("sha256", qrSecret).update(message).digest();
+  const cacheKey = `${qrSecret.toString("base64")} ${message}`;
+  if (!hmacCache.has(cacheKey)) {
+    hmacCache.set(
+      cacheKey,
+      createHmac("sha256", qrSecret).update(message).digest(),
+    );
+  }
+  return hmacCache.get(cacheKey);
 }
 
 /** Compares two strings of equal byte length in constant time. */
