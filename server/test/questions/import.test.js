@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createAccount } from "../support/factories.js";
-import { createQuestion, listAllPages } from "../support/libraryFactories.js";
+import {
+  createQuestion,
+  listAllPages,
+  QUESTION_BODY,
+} from "../support/libraryFactories.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
 
