@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { normalizeSearchText } from "../utils/search";
 
 /**
@@ -7,9 +7,8 @@ import { normalizeSearchText } from "../utils/search";
  */
 export function useSearch(items, getItemText) {
   const [searchText, setSearchText] = useState("");
-  const normalizedText = normalizeSearchText(
-    useDeferredValue(searchText).trim(),
-  );
+  // Not deferred: FlashList changes its layouts during render, so an interrupted render crashes it.
+  const normalizedText = normalizeSearchText(searchText.trim());
   const isSearching = normalizedText !== "";
 
   const itemTexts = useMemo(
