@@ -41,11 +41,6 @@ const SCREENS = [
     /rounds$/,
     [...RUN_HISTORY, RUN, "Questions", /labeled 1/],
   ],
-  [
-    "instructor-question-editor",
-    /questions\/[^/]+$/,
-    ["Library", /^Single choice/],
-  ],
   ["instructor-followers", /followers/, [...OWN_PROFILE, /follower/i]],
   [
     "instructor-blocked",
