@@ -3,16 +3,26 @@ import * as repository from "./linkedRecordsRepository.js";
 // The callers hold the class's update lock, which keeps its sessions from ending or changing meanwhile.
 
 /**
- * Turns the check-ins of approved requests into attendance records. Call it before deleting the requests.
+ * Turns the check-ins of approved requests into attendance records, or defers one whose row holds
+ * another account's check-in. Call it before deleting the requests.
  *
  * @param {{ requestId: string, studentId: string }[]} approvals
  */
 export async function applyPendingCheckIns(transaction, approvals, approvedAt) {
-  const checkIns = await repository.findPendingCheckIns(transaction, approvals);
-  await repository.mergeCheckIns(
+  const rows = await repository.findPendingCheckIns(transaction, approvals);
+  const checkIns = rows.map((row) => ({ ...row, approvedAt }));
+  await repository.insertDeferredCheckIns(transaction, checkIns);
+  await repository.mergeCheckIns(transaction, checkIns);
+}
+
+/** Turns the class's deferred check-ins into attendance records where a link change has made that possible. */
+export async function applyDeferredCheckIns(transaction, classId) {
+  const checkIns = await repository.deleteApplicableDeferredCheckIns(
     transaction,
-    checkIns.map((checkIn) => ({ ...checkIn, approvedAt })),
+    classId,
   );
+  if (checkIns.length > 0)
+    await repository.mergeCheckIns(transaction, checkIns);
 }
 
 /**

@@ -1,3 +1,9 @@
+// $1 is a JSON array of check-ins.
+const CHECK_IN_ROWS = `json_to_recordset($1) AS check_in (
+  "sessionId" uuid, "studentId" uuid, "accountId" uuid, method text,
+  "checkedInAt" timestamptz, "approvedAt" timestamptz, "installationId" text
+)`;
+
 /** Skips a session in which the request's account already has a check-in. */
 export function findPendingCheckIns(transaction, approvals) {
   return transaction.queryRows(
@@ -62,10 +68,7 @@ export function mergeCheckIns(transaction, checkIns) {
      SELECT session.id, "studentId", "accountId",
             get_check_in_status(session.started_at, session.late_after_min, "checkedInAt"),
             method, "checkedInAt", "approvedAt", "installationId"
-     FROM json_to_recordset($1) AS check_in (
-       "sessionId" uuid, "studentId" uuid, "accountId" uuid, method text,
-       "checkedInAt" timestamptz, "approvedAt" timestamptz, "installationId" text
-     )
+     FROM ${CHECK_IN_ROWS}
      JOIN sessions session ON session.id = "sessionId"
      ON CONFLICT (session_id, student_id) DO UPDATE
      SET status = CASE WHEN record.method = 'manual' THEN record.status ELSE excluded.status END,
@@ -77,5 +80,41 @@ export function mergeCheckIns(transaction, checkIns) {
          installation_id = excluded.installation_id
      WHERE record.checked_in_at IS NULL`,
     [JSON.stringify(checkIns)],
+  );
+}
+
+/**
+ * Stores those `checkIns` whose roster row holds another account's check-in; a repeated one keeps its first time.
+ * The locks make a concurrent deletion or move drop that check-in instead of failing the statement.
+ */
+export function insertDeferredCheckIns(database, checkIns) {
+  return database.execute(
+    `INSERT INTO deferred_check_ins (session_id, account_id, method, checked_in_at, approved_at, installation_id)
+     SELECT session.id, account.id, check_in.method, "checkedInAt", "approvedAt", "installationId"
+     FROM ${CHECK_IN_ROWS}
+     JOIN sessions session ON session.id = "sessionId"
+     JOIN accounts account ON account.id = "accountId"
+     JOIN attendance_records record ON record.session_id = "sessionId" AND record.student_id = "studentId"
+     WHERE record.account_id <> "accountId"
+     FOR KEY SHARE OF session, account FOR SHARE OF record
+     ON CONFLICT DO NOTHING`,
+    [JSON.stringify(checkIns)],
+  );
+}
+
+/** Deletes and resolves with the deferred check-ins whose account and linked row both have no check-in to the session. */
+export function deleteApplicableDeferredCheckIns(transaction, classId) {
+  return transaction.queryRows(
+    `DELETE FROM deferred_check_ins deferred
+     USING sessions session, students student
+     WHERE session.id = deferred.session_id AND session.class_id = $1
+       AND student.account_id = deferred.account_id AND student.class_id = $1
+       AND NOT EXISTS (
+         SELECT FROM attendance_records
+         WHERE session_id = deferred.session_id AND checked_in_at IS NOT NULL
+           AND (student_id = student.id OR account_id = deferred.account_id)
+       )
+     RETURNING deferred.*, student.id AS student_id`,
+    [classId],
   );
 }

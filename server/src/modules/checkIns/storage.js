@@ -1,3 +1,4 @@
+import { insertDeferredCheckIns } from "../attendance/linkedRecordsRepository.js";
 import { createRefusal } from "./refusals.js";
 import {
   findConflictingRecords,
@@ -37,6 +38,15 @@ export async function storeCheckIns(database, checkIns) {
     (checkIn, index) => !storedCheckIns[index],
   );
   if (refusedCheckIns.length === 0) return storedCheckIns;
+
+  await insertDeferredCheckIns(
+    database,
+    refusedCheckIns.map(({ target, ...checkIn }) => ({
+      ...checkIn,
+      sessionId: target.sessionId,
+      studentId: target.studentId,
+    })),
+  );
 
   const recordsByKey = indexRows(
     await findConflictingRecords(database, refusedCheckIns),

@@ -1,4 +1,5 @@
 import {
+  applyDeferredCheckIns,
   applyPendingCheckIns,
   moveAccountCheckIns,
 } from "../attendance/linkedRecords.js";
@@ -46,5 +47,6 @@ export async function linkAccountsToRows(
     await moveAccountCheckIns(transaction, move);
     await moveAccountResponses(transaction, move);
   }
+  await applyDeferredCheckIns(transaction, classId);
   await resolveLinkedRequests(transaction, { classId, accountIds, now });
 }
