@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { hash } from "node:crypto";
 import { test } from "node:test";
+import { hashPassword } from "../../src/modules/auth/passwords.js";
 import {
   getConcurrentStatusCodes,
   NEW_PASSWORD,
@@ -10,6 +11,7 @@ import { createAccount, TEST_PASSWORD } from "../support/factories.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
 import { connectSocket, waitForEvent } from "../support/sockets.js";
 import { createTestApp } from "../support/testApp.js";
+import { waitForBlockedStatement } from "../support/waitUntil.js";
 
 function guessPasswords(app, account, count) {
   return getConcurrentStatusCodes(count, () =>
@@ -221,4 +223,20 @@ test("POST /auth/password-change shares the attempt limit of sign-in", async (t)
   await guessPasswords(app, account, 10);
 
   assertError(await postPasswordChange(app, account), 429, "too_many_attempts");
+});
+
+test("POST /auth/password-change does not overwrite a password that was reset during its verification", async (t) => {
+  const { app, database } = await createTestApp(t);
+  const account = await createAccount(app);
+
+  let response;
+  await database.runTransaction(async (transaction) => {
+    await transaction.execute("UPDATE accounts SET password_hash = $1", [
+      await hashPassword("password-from-reset"),
+    ]);
+    response = postPasswordChange(app, account);
+    await waitForBlockedStatement(database);
+  });
+
+  assertError(await response, 403, "wrong_password");
 });

@@ -23,13 +23,15 @@ import {
 } from "./resetCodes.js";
 import { findAccountByPassword, issueCredentials } from "./service.js";
 
+function createWrongPasswordError() {
+  return new ApiError(403, "wrong_password", "The password is incorrect.");
+}
+
 /** Resolves with the signed-in account when `password` is its password, and throws 403 otherwise. */
 export async function confirmPassword(context, { accountId, password }) {
   const { email } = await getAccount(context, { accountId });
   const account = await findAccountByPassword(context, { email, password });
-  if (!account) {
-    throw new ApiError(403, "wrong_password", "The password is incorrect.");
-  }
+  if (!account) throw createWrongPasswordError();
   return account;
 }
 
@@ -62,12 +64,18 @@ export async function changePassword(
   });
   const passwordHash = await hashPassword(newPassword);
   const revokedTokenHashes = await context.database.runTransaction(
-    (transaction) =>
-      replacePassword(transaction, {
+    async (transaction) => {
+      // A reset during the verification has invalidated `currentPassword`.
+      const lockedAccount = await lockAccount(transaction, accountId);
+      if (lockedAccount?.passwordHash !== account.passwordHash) {
+        throw createWrongPasswordError();
+      }
+      return replacePassword(transaction, {
         account,
         passwordHash,
         keptTokenHash: tokenHash,
-      }),
+      });
+    },
   );
   context.realtime.disconnectTokens(revokedTokenHashes);
 }
