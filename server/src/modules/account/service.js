@@ -10,6 +10,13 @@ export async function getAccount({ database, clock }, { accountId }) {
   return { ...account, plan: getEffectivePlan(account, clock.now()) };
 }
 
+/** Locks and resolves with the account row; throws 404 when it was deleted after authentication. */
+export async function lockExistingAccount(transaction, accountId) {
+  const account = await repository.lockAccount(transaction, accountId);
+  if (!account) throw createNotFoundError();
+  return account;
+}
+
 /** For operator scripts: throws an error that names `email`. */
 export async function getAccountByEmail(database, email) {
   const account = await repository.findAccountByEmail(database, email);

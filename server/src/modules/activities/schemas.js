@@ -13,6 +13,7 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
+import { staffRoleSchema } from "../classes/schemas.js";
 import { CATEGORIES } from "../community/categories.js";
 import { questionContentProperties } from "../questions/schemas.js";
 
@@ -71,7 +72,7 @@ const activityListSchema = defineList(defineObject(summaryProperties));
 
 export const activitySchema = defineObject({
   ...summaryProperties,
-  role: defineEnum(["owner", "assistant"]),
+  role: staffRoleSchema,
   isPostOutdated: booleanSchema,
   questions: defineArray(
     defineObject({ id: uuidSchema, ...questionContentProperties }),

@@ -13,6 +13,8 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
+import { kindSchema } from "../activities/schemas.js";
+import { attendanceStatusSchema } from "../attendance/schemas.js";
 import { SEGMENTS } from "./segments.js";
 
 const tags = ["analytics"];
@@ -154,7 +156,7 @@ export const getStudentAnalytics = {
         defineObject({
           sessionId: uuidSchema,
           startedAt: dateTimeSchema,
-          status: defineEnum(["present", "late", "absent", "excused"]),
+          status: attendanceStatusSchema,
           note: defineNullable(stringSchema),
         }),
       ),
@@ -162,7 +164,7 @@ export const getStudentAnalytics = {
         defineObject({
           runId: uuidSchema,
           title: stringSchema,
-          kind: defineEnum(["quiz", "poll"]),
+          kind: kindSchema,
           startedAt: dateTimeSchema,
           score: percentSchema,
           responseCount: countSchema,

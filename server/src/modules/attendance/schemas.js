@@ -16,9 +16,14 @@ const tags = ["attendance"];
 
 const MAX_NOTE_LENGTH = 200;
 
-const statusSchema = defineNullable(
-  defineEnum(["present", "late", "absent", "excused"]),
-);
+export const attendanceStatusSchema = defineEnum([
+  "present",
+  "late",
+  "absent",
+  "excused",
+]);
+export const attendanceMethodSchema = defineEnum(["qr", "code", "manual"]);
+const statusSchema = defineNullable(attendanceStatusSchema);
 const recordParamsSchema = defineObject({
   sessionId: uuidSchema,
   studentId: uuidSchema,
@@ -29,7 +34,7 @@ const recordSchema = defineObject({
   externalId: stringSchema,
   name: stringSchema,
   status: statusSchema,
-  method: defineNullable(defineEnum(["qr", "code", "manual"])),
+  method: defineNullable(attendanceMethodSchema),
   checkedInAt: defineNullable(dateTimeSchema),
   note: defineNullable(stringSchema),
   isFlagged: booleanSchema,

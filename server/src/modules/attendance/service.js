@@ -69,7 +69,7 @@ function assertNoConflict({ baseEditId, status, note }, lastEdit) {
 }
 
 /** True when the student was on the roster at the time the session's automatic absences were written. */
-function wasExpected({ endedAt, recordedAt }, student) {
+function wasEnrolledAtSessionEnd({ endedAt, recordedAt }, student) {
   return (
     endedAt !== null &&
     [endedAt, recordedAt].some(
@@ -84,7 +84,7 @@ async function clearManualMark(transaction, { session, record }) {
   const key = { session, studentId: record.studentId };
   if (record.overriddenMethod) {
     await repository.restoreOverriddenCheckIn(transaction, key);
-  } else if (wasExpected(session, record)) {
+  } else if (wasEnrolledAtSessionEnd(session, record)) {
     await repository.restoreAutomaticAbsence(transaction, key);
   } else await repository.deleteRecord(transaction, key);
 }

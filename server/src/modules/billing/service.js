@@ -1,6 +1,6 @@
 import { ApiError } from "../../lib/errors.js";
-import { lockAccount, updatePlan } from "../account/repository.js";
-import { getAccount } from "../account/service.js";
+import { updatePlan } from "../account/repository.js";
+import { getAccount, lockExistingAccount } from "../account/service.js";
 import { getEffectivePlan, getPlan, PLAN_IDS } from "../plans/plans.js";
 import * as repository from "./repository.js";
 
@@ -31,7 +31,7 @@ export async function submitReceipt(context, { accountId, receipt }) {
   const { subscriptionId, plan, expiresAt } = subscription;
 
   await database.runTransaction(async (transaction) => {
-    const account = await lockAccount(transaction, accountId);
+    const account = await lockExistingAccount(transaction, accountId);
     const isClaimed = await repository.claimSubscription(transaction, {
       subscriptionId,
       accountId,

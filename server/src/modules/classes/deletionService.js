@@ -1,11 +1,12 @@
 import { createNotFoundError } from "../../lib/errors.js";
 import { addMilliseconds, MS_PER_DAY } from "../../lib/time.js";
+import { lockExistingAccount } from "../account/service.js";
 import { getEffectivePlan, PLAN_LIMITS } from "../plans/plans.js";
 import * as repository from "./deletionRepository.js";
+import { emitSessionAndRunsEnded, endSessionAndRuns } from "./endService.js";
 import { emitClassAdded, emitRosterUpdate } from "./events.js";
-import { emitSessionAndRunsEnded, endSessionAndRuns } from "./liveState.js";
 import { listMemberAccountIds } from "./repository.js";
-import { lockAccount, runClassTransaction } from "./locks.js";
+import { runClassTransaction } from "./locks.js";
 import {
   assertClassCapacity,
   getClass,
@@ -45,7 +46,7 @@ export async function deleteClass(context, { accountId, classId }) {
       return { endResult, memberAccountIds };
     },
   );
-  await emitSessionAndRunsEnded(context, endResult);
+  emitSessionAndRunsEnded(context, endResult);
   emitRosterUpdate(context, { classId, revokedAccountIds: memberAccountIds });
 }
 
@@ -66,7 +67,7 @@ export async function listDeletedClasses({ database, clock }, { accountId }) {
 export async function restoreDeletedClass(context, { accountId, classId }) {
   const now = context.clock.now();
   await context.database.runTransaction(async (transaction) => {
-    const owner = await lockAccount(transaction, accountId);
+    const owner = await lockExistingAccount(transaction, accountId);
     const classRecord = await lockRestorableClass(transaction, {
       accountId,
       classId,

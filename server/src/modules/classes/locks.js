@@ -1,14 +1,6 @@
 import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { authorizeClass } from "../access/service.js";
-import * as accountRepository from "../account/repository.js";
 import * as repository from "./repository.js";
-
-/** Serializes the account's class creations and joins. Throws 404 when it was deleted meanwhile. */
-export async function lockAccount(transaction, accountId) {
-  const account = await accountRepository.lockAccount(transaction, accountId);
-  if (!account) throw createNotFoundError();
-  return account;
-}
 
 /** Throws unless `classId` accepts new students and assistants. */
 export async function lockJoinableClass(

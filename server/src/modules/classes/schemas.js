@@ -19,6 +19,12 @@ import {
 const tags = ["classes"];
 
 export const modeSchema = defineEnum(["in_class", "online", "hybrid"]);
+export const externalIdTypeSchema = defineEnum([
+  "institution",
+  "email",
+  "canvas",
+]);
+export const staffRoleSchema = defineEnum(["owner", "assistant"]);
 const termSchema = defineNullable(defineText(200));
 
 export const classSchema = defineObject({
@@ -30,10 +36,10 @@ export const classSchema = defineObject({
   joinCode: stringSchema,
   defaultMode: modeSchema,
   timeZone: stringSchema,
-  externalIdType: defineEnum(["institution", "email", "canvas"]),
+  externalIdType: externalIdTypeSchema,
   archived: booleanSchema,
   createdAt: dateTimeSchema,
-  role: defineEnum(["owner", "assistant"]),
+  role: staffRoleSchema,
   hasCloudBackup: booleanSchema,
   studentCount: countSchema,
   pendingCount: countSchema,

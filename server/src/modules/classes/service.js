@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 import { createNotFoundError } from "../../lib/errors.js";
 import { generateCode } from "../../lib/secrets.js";
 import { authorizeClass } from "../access/service.js";
+import { lockExistingAccount } from "../account/service.js";
 import {
   assertPlanAllows,
   getEffectivePlan,
   PLAN_LIMITS,
 } from "../plans/plans.js";
+import { emitSessionAndRunsEnded, endSessionAndRuns } from "./endService.js";
 import { emitClassAdded, emitClassUpdate, emitRosterUpdate } from "./events.js";
-import { emitSessionAndRunsEnded, endSessionAndRuns } from "./liveState.js";
-import { lockAccount, runClassTransaction } from "./locks.js";
+import { runClassTransaction } from "./locks.js";
 import * as repository from "./repository.js";
 
 const JOIN_CODE_LENGTH = 6;
@@ -46,7 +47,7 @@ async function generateUnusedJoinCode(database) {
   return joinCode;
 }
 
-/** Throws 402 unless `owner`, a result of `lockAccount`, may have one more active class. */
+/** Throws 402 unless `owner`, a result of `lockExistingAccount`, may have one more active class. */
 export async function assertClassCapacity(transaction, { owner, now }) {
   assertPlanAllows({
     plan: getEffectivePlan(owner, now),
@@ -91,7 +92,7 @@ export async function createClass(
 ) {
   const now = context.clock.now();
   await context.database.runTransaction(async (transaction) => {
-    const owner = await lockAccount(transaction, accountId);
+    const owner = await lockExistingAccount(transaction, accountId);
     const existingClass = await repository.findClassSummary(transaction, {
       accountId,
       classId,
@@ -153,14 +154,14 @@ export async function archiveClass(context, { accountId, classId }) {
       });
     },
   );
-  await emitSessionAndRunsEnded(context, endResult);
+  emitSessionAndRunsEnded(context, endResult);
   await notifyClassMembers(context, classId);
   return getClass(context, { accountId, classId });
 }
 
 export async function unarchiveClass(context, { accountId, classId }) {
   await context.database.runTransaction(async (transaction) => {
-    const owner = await lockAccount(transaction, accountId);
+    const owner = await lockExistingAccount(transaction, accountId);
     const classRecord = await authorizeClass(transaction, {
       accountId,
       classId,

@@ -1,6 +1,7 @@
 import deburr from "lodash-es/deburr.js";
 import union from "lodash-es/union.js";
-import { createLookup, getExternalIdKey } from "../students/studentFields.js";
+import { createLookup } from "../../lib/lookup.js";
+import { getExternalIdKey } from "../students/studentFields.js";
 
 export const REQUEST_REASONS = [
   "roster_match",

@@ -14,17 +14,14 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
+import {
+  attendanceMethodSchema,
+  attendanceStatusSchema,
+} from "../attendance/schemas.js";
 import { modeSchema } from "../classes/schemas.js";
 import { MAX_EXTERNAL_ID_LENGTH } from "../students/studentFields.js";
 
 const tags = ["enrollments"];
-
-const attendanceStatusSchema = defineEnum([
-  "present",
-  "late",
-  "absent",
-  "excused",
-]);
 
 const enrollmentSchema = defineObject({
   classId: uuidSchema,
@@ -84,7 +81,7 @@ export const listOwnAttendance = {
         sessionId: uuidSchema,
         startedAt: dateTimeSchema,
         status: attendanceStatusSchema,
-        method: defineNullable(defineEnum(["qr", "code", "manual"])),
+        method: defineNullable(attendanceMethodSchema),
         checkedInAt: defineNullable(dateTimeSchema),
       }),
     ),

@@ -2,6 +2,7 @@ import { ApiError, createNotFoundError } from "../../lib/errors.js";
 import { normalizeCode } from "../../lib/secrets.js";
 import { MS_PER_MINUTE } from "../../lib/time.js";
 import { authorizeClass } from "../access/service.js";
+import { lockExistingAccount } from "../account/service.js";
 import { limitFailedAttempts } from "../attempts/service.js";
 import {
   emitClassUpdate,
@@ -9,11 +10,7 @@ import {
   emitRosterUpdate,
 } from "../classes/events.js";
 import { findClassByJoinCode } from "../classes/repository.js";
-import {
-  lockAccount,
-  lockJoinableClass,
-  runClassTransaction,
-} from "../classes/locks.js";
+import { lockJoinableClass, runClassTransaction } from "../classes/locks.js";
 import { unlinkAccount } from "../students/repository.js";
 import { normalizeField } from "../students/studentFields.js";
 import { linkAccountsToRows } from "./linking.js";
@@ -99,7 +96,10 @@ export async function joinClass(context, { accountId, joinCode, externalId }) {
   const classId = await resolveJoinCode(context, { accountId, joinCode });
 
   await context.database.runTransaction(async (transaction) => {
-    const { displayName, email } = await lockAccount(transaction, accountId);
+    const { displayName, email } = await lockExistingAccount(
+      transaction,
+      accountId,
+    );
     // First joins run in parallel. Resolving an earlier request or link writes attendance, which needs the exclusive lock.
     const previousRows = await repository.listRowsWithRecords(transaction, {
       classId,

@@ -5,6 +5,7 @@ import {
   defineObject,
   stringSchema,
 } from "../../lib/schemas.js";
+import { externalIdTypeSchema } from "../classes/schemas.js";
 import { TABLE_BUILDERS_BY_LAYOUT } from "./layouts.js";
 
 const tags = ["gradebook"];
@@ -17,7 +18,7 @@ export const getGradebookSummary = {
   response: {
     200: defineObject({
       className: stringSchema,
-      externalIdType: defineEnum(["institution", "email", "canvas"]),
+      externalIdType: externalIdTypeSchema,
       studentCount: countSchema,
       sessionCount: countSchema,
       quizCount: countSchema,

@@ -1,4 +1,4 @@
-import { lockAccount } from "../account/repository.js";
+import { lockExistingAccount } from "../account/service.js";
 import { classifyImportRows } from "./importRules.js";
 import { normalizeQuestion } from "./questionRules.js";
 import * as repository from "./repository.js";
@@ -23,7 +23,7 @@ export function previewQuestionImport({ database }, { accountId, rows }) {
 export function commitQuestionImport({ database, clock }, { accountId, rows }) {
   return database.runTransaction(async (transaction) => {
     // Serializes concurrent imports into one bank.
-    await lockAccount(transaction, accountId);
+    await lockExistingAccount(transaction, accountId);
     const result = await classifyAgainstBank(transaction, { accountId, rows });
     await repository.insertQuestions(transaction, {
       ownerId: accountId,

@@ -66,10 +66,14 @@ function getOutcome({ question, response, refusal }, storedResponse) {
 
 async function storeSubmissions(transaction, submissions) {
   const evaluations = await evaluateSubmissions(transaction, submissions);
-  const accepted = evaluations.filter((evaluation) => !evaluation.refusal);
-  const responses = accepted.map((evaluation) => evaluation.response);
+  const acceptedEvaluations = evaluations.filter(
+    (evaluation) => !evaluation.refusal,
+  );
+  const responses = acceptedEvaluations.map(
+    (evaluation) => evaluation.response,
+  );
   const answeredQuestions = uniq(
-    accepted.map((evaluation) => evaluation.question),
+    acceptedEvaluations.map((evaluation) => evaluation.question),
   );
   const insertedCount = await repository.insertResponses(
     transaction,

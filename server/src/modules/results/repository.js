@@ -14,13 +14,6 @@ export function findStudentResults(database, run) {
   );
 }
 
-export function findStudent(database, { classId, studentId }) {
-  return database.queryRow(
-    "SELECT id FROM students WHERE id = $1 AND class_id = $2",
-    [studentId, classId],
-  );
-}
-
 export function findLatestResponses(database, { runId, studentId }) {
   return database.queryRows(
     "SELECT * FROM latest_responses WHERE run_id = $1 AND student_id = $2 ORDER BY question_index",

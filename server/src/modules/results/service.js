@@ -5,6 +5,7 @@ import { findScoreSummaries } from "../runs/countRepository.js";
 import { recordRunEvent } from "../runs/events.js";
 import { findRounds } from "../runs/questionRepository.js";
 import { addQuestionResults } from "../runs/questionResults.js";
+import { requireStudent } from "../students/service.js";
 import * as repository from "./repository.js";
 
 async function assertIdentifiedStudent(database, { run, studentId }) {
@@ -15,11 +16,7 @@ async function assertIdentifiedStudent(database, { run, studentId }) {
       `Run ${run.id} is anonymous and has no results by student.`,
     );
   }
-  const student = await repository.findStudent(database, {
-    classId: run.classId,
-    studentId,
-  });
-  if (!student) throw createNotFoundError();
+  await requireStudent(database, { classId: run.classId, studentId });
 }
 
 /** An anonymous poll lists no students: with a unanimous result, the list would identify their answers. */

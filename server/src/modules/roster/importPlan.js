@@ -1,5 +1,5 @@
+import { createLookup } from "../../lib/lookup.js";
 import {
-  createLookup,
   getExternalIdKey,
   normalizeStudentFields,
 } from "../students/studentFields.js";

@@ -12,6 +12,7 @@ import {
   percentSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
+import { staffRoleSchema } from "../classes/schemas.js";
 import { QUICK_POLL_QUESTIONS } from "./quickPolls.js";
 import {
   questionParamsSchema,
@@ -24,7 +25,7 @@ import {
 const tags = ["runs"];
 
 export const staffViewProperties = {
-  role: defineEnum(["owner", "assistant"]),
+  role: staffRoleSchema,
   isReadOnly: booleanSchema,
   questions: defineArray(questionResultSchema, {
     description: "Every round of every question, in order.",

@@ -9,6 +9,7 @@ import {
   stringSchema,
   uuidSchema,
 } from "../../lib/schemas.js";
+import { kindSchema } from "../activities/schemas.js";
 import { QUESTION_TYPES } from "../questions/questionRules.js";
 
 const nullableDateTimeSchema = defineNullable(dateTimeSchema);
@@ -26,7 +27,7 @@ export const runProperties = {
   className: stringSchema,
   activityId: defineNullable(uuidSchema),
   sessionId: defineNullable(uuidSchema),
-  kind: defineEnum(["quiz", "poll"]),
+  kind: kindSchema,
   pacing: defineEnum(["live", "self_paced"]),
   title: stringSchema,
   questionCount: countSchema,

@@ -9,10 +9,7 @@ export async function endSessionAndRuns(transaction, { classId, now }) {
   };
 }
 
-export async function emitSessionAndRunsEnded(
-  context,
-  { endedSession, endedRuns },
-) {
-  await emitSessionEnded(context, endedSession);
-  await emitRunsEnded(context, endedRuns);
+export function emitSessionAndRunsEnded(context, { endedSession, endedRuns }) {
+  emitSessionEnded(context, endedSession);
+  emitRunsEnded(context, endedRuns);
 }
