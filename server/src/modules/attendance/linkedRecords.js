@@ -21,8 +21,9 @@ export async function applyDeferredCheckIns(transaction, classId) {
     transaction,
     classId,
   );
-  if (checkIns.length > 0)
+  if (checkIns.length > 0) {
     await repository.mergeCheckIns(transaction, checkIns);
+  }
 }
 
 /**
