@@ -1,14 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  getConcurrentStatusCodes,
   getWrongResetCode,
   NEW_PASSWORD,
   parseResetCode,
   postSignIn,
 } from "../support/accountFactories.js";
 import { createAccount } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getConcurrentStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
 
 const email = "ada@example.edu";

@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { getConcurrentStatusCodes } from "../support/accountFactories.js";
 import { createAccount, TEST_PASSWORD } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getConcurrentStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
 
 function postSignUp(app, overrides) {

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { getConcurrentStatusCodes } from "../support/accountFactories.js";
 import {
   createAccount,
   createAssistant,
@@ -8,7 +7,12 @@ import {
   createOwnedClass,
   createStudent,
 } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getConcurrentStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
 
 const FUTURE_TIME = "2027-02-11T10:00:00.000Z";

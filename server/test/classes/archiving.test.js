@@ -1,26 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import {
-  createSelfPacedRun,
-  getStatusCodes,
-} from "../support/classFactories.js";
+import { insertEmptyRun, listClasses } from "../support/classFactories.js";
 import {
   createAccount,
   createClass,
   createOwnedClass,
 } from "../support/factories.js";
-import { requestJson, sendRequest } from "../support/requests.js";
+import {
+  getStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import { createLiveSession, getRecord } from "../support/sessionFactories.js";
 import { createTestApp } from "../support/testApp.js";
-
-async function listClasses(app, account, queryString = "") {
-  const { items } = await requestJson(
-    app,
-    account,
-    `GET /classes${queryString}`,
-  );
-  return items;
-}
 
 test("archiving moves a class to the archived list", async (t) => {
   const { app } = await createTestApp(t);
@@ -55,7 +47,7 @@ test("archiving ends the live session and records its absences", async (t) => {
 test("archiving ends an open run", async (t) => {
   const { app, clock, database } = await createTestApp(t);
   const { owner, classRecord } = await createOwnedClass(app);
-  await createSelfPacedRun(app, classRecord);
+  await insertEmptyRun(app, classRecord);
 
   await requestJson(app, owner, `POST /classes/${classRecord.id}/archive`);
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { getStatusCodes } from "../support/classFactories.js";
+import { listClasses } from "../support/classFactories.js";
 import {
   createAccount,
   createAssistant,
@@ -9,7 +9,12 @@ import {
   createOwnedClass,
   createStudent,
 } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import {
   createLiveSession,
   endSession,
@@ -23,15 +28,6 @@ import {
 import { createTestApp } from "../support/testApp.js";
 
 const classBody = { name: "Biology 101", timeZone: "America/Chicago" };
-
-async function listClasses(app, account, queryString = "") {
-  const { items } = await requestJson(
-    app,
-    account,
-    `GET /classes${queryString}`,
-  );
-  return items;
-}
 
 test("a created class is listed with studentCount 0", async (t) => {
   const { app } = await createTestApp(t);

@@ -1,25 +1,10 @@
 import assert from "node:assert/strict";
-import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import path from "node:path";
 import { test } from "node:test";
-import { promisify } from "node:util";
 import { createCommunityFixture } from "../support/communityFixture.js";
 import { createComment } from "../support/libraryFactories.js";
+import { runScript } from "../support/operatorScripts.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
-
-const SCRIPT_PATH = path.join(import.meta.dirname, "../../scripts/moderate.js");
-
-async function runScript(app, ...args) {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [SCRIPT_PATH, ...args],
-    {
-      env: { DATABASE_URL: app.context.config.DATABASE_URL },
-    },
-  );
-  return stdout.trim();
-}
 
 async function createReportedComment(t, body) {
   const fixture = await createCommunityFixture(t);
@@ -40,7 +25,7 @@ test("moderate list counts one report per account", async (t) => {
   await requestJson(app, viewer, `PUT ${postPath}/report`, { reason: "spam" });
 
   assert.match(
-    await runScript(app, "list"),
+    await runScript(app, "moderate.js", "list"),
     new RegExp(`^post ${post.id} .*\n  reports: 1 \\(spam\\)`),
   );
 });
@@ -48,13 +33,16 @@ test("moderate list counts one report per account", async (t) => {
 test("moderate list replaces control characters in reported text", async (t) => {
   const { app } = await createReportedComment(t, "one\u001btwo\nthree");
 
-  assert.match(await runScript(app, "list"), /text: one two three$/);
+  assert.match(
+    await runScript(app, "moderate.js", "list"),
+    /text: one two three$/,
+  );
 });
 
 test("moderate remove deletes a post", async (t) => {
   const { app, post, listItems } = await createCommunityFixture(t);
 
-  await runScript(app, "remove", post.id);
+  await runScript(app, "moderate.js", "remove", post.id);
 
   assert.deepEqual(await listItems("/community/posts"), []);
 });
@@ -62,7 +50,7 @@ test("moderate remove deletes a post", async (t) => {
 test("moderate remove deletes a comment", async (t) => {
   const { app, comment, getPost } = await createReportedComment(t);
 
-  await runScript(app, "remove", comment.id);
+  await runScript(app, "moderate.js", "remove", comment.id);
 
   assert.equal((await getPost()).commentCount, 0);
 });
@@ -70,15 +58,15 @@ test("moderate remove deletes a comment", async (t) => {
 test("moderate dismiss closes the reports", async (t) => {
   const { app, comment } = await createReportedComment(t);
 
-  await runScript(app, "dismiss", comment.id);
+  await runScript(app, "moderate.js", "dismiss", comment.id);
 
-  assert.equal(await runScript(app, "list"), "No open reports.");
+  assert.equal(await runScript(app, "moderate.js", "list"), "No open reports.");
 });
 
 test("moderate remove exits with status 1 for an unknown ID", async (t) => {
   const { app } = await createCommunityFixture(t);
 
-  await assert.rejects(runScript(app, "remove", randomUUID()), {
+  await assert.rejects(runScript(app, "moderate.js", "remove", randomUUID()), {
     code: 1,
     stderr: /No post or comment has ID/,
   });
@@ -86,7 +74,7 @@ test("moderate remove exits with status 1 for an unknown ID", async (t) => {
 
 test("a post that an operator removed cannot be published again", async (t) => {
   const { app, author, post } = await createCommunityFixture(t);
-  await runScript(app, "remove", post.id);
+  await runScript(app, "moderate.js", "remove", post.id);
 
   const response = await sendRequest(app, author, "POST /community/posts", {
     activityId: post.activityId,

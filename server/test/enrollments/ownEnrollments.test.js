@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  createResponse,
+  insertResponse,
   joinWithNewAccount,
   listEnrollments,
   listRequests,
@@ -193,7 +193,7 @@ test("undoing a link after a check-in returns link_in_use", async (t) => {
 test("undoing a link after a response returns link_in_use", async (t) => {
   const { app } = await createTestApp(t);
   const { classRecord, student } = await createLiveSession(app);
-  await createResponse(app, classRecord, student);
+  await insertResponse(app, classRecord, student);
 
   assertError(
     await sendRequest(

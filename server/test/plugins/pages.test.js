@@ -18,3 +18,15 @@ test("the activity page refuses an activityId that is not a UUID", async (t) => 
 
   assertError(await app.inject("/activities/%22%3E"), 400, "validation_failed");
 });
+
+test("GET /display serves the page with a policy that allows only its own origin", async (t) => {
+  const { app } = await createTestApp(t);
+
+  const response = await app.inject("/display");
+
+  assert.match(response.body, /<title>Rostrum display<\/title>/);
+  assert.match(
+    response.headers["content-security-policy"],
+    /^default-src 'self';/,
+  );
+});

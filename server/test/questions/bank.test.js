@@ -10,20 +10,11 @@ import {
   createActivity,
   createQuestion,
   insertActivityRun,
-  listAllPages,
+  listPrompts,
   QUESTION_BODY,
 } from "../support/libraryFactories.js";
 import { requestJson } from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
-
-async function listPrompts(app, owner, filters) {
-  const questions = await listAllPages(
-    app,
-    owner,
-    `/questions?limit=2&${new URLSearchParams(filters)}`,
-  );
-  return questions.map((question) => question.prompt);
-}
 
 for (const [description, filters, expectedPrompts] of [
   [

@@ -3,20 +3,11 @@ import { test } from "node:test";
 import { createAccount } from "../support/factories.js";
 import {
   createQuestion,
-  listAllPages,
+  listPrompts,
   QUESTION_BODY,
 } from "../support/libraryFactories.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
-
-async function listPrompts(app, owner, filters) {
-  const questions = await listAllPages(
-    app,
-    owner,
-    `/questions?limit=2&${new URLSearchParams(filters)}`,
-  );
-  return questions.map((question) => question.prompt);
-}
 
 function createImportBody(...questions) {
   return {

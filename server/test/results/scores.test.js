@@ -14,7 +14,7 @@ import {
 import { createTestApp } from "../support/testApp.js";
 
 /** Opens one question per answer, submits it unless it is null, and ends the run. */
-async function playRun({ client, student }, answers) {
+async function completeRun({ client, student }, answers) {
   for (const [index, answer] of answers.entries()) {
     const question = await client.openQuestion(index);
     if (answer) await client.submitAnswer(student, question, answer);
@@ -93,7 +93,7 @@ for (const [description, options, answers, expectedScore] of [
     const { app } = await createTestApp(t);
     const fixture = await createLiveRun(app, options);
 
-    await playRun(fixture, answers);
+    await completeRun(fixture, answers);
 
     assert.equal(await fixture.client.getScore(fixture.student), expectedScore);
   });
@@ -109,7 +109,7 @@ test("a checked-in student who answers nothing counts as 0 in the average", asyn
   );
   await createStudent(app, fixture.classRecord);
 
-  await playRun(fixture, [CORRECT_ANSWER]);
+  await completeRun(fixture, [CORRECT_ANSWER]);
 
   assert.equal((await fixture.client.getResults()).averageScore, 50);
 });
@@ -118,10 +118,10 @@ test("two runs of one activity have separate results", async (t) => {
   const { app } = await createTestApp(t);
   const fixture = await createLiveRun(app);
   const { student } = fixture;
-  await playRun(fixture, [INCORRECT_ANSWER]);
+  await completeRun(fixture, [INCORRECT_ANSWER]);
 
   const { client } = await launchActivity(app, fixture);
-  await playRun({ client, student }, [CORRECT_ANSWER]);
+  await completeRun({ client, student }, [CORRECT_ANSWER]);
 
   assert.deepEqual(
     [await fixture.client.getScore(student), await client.getScore(student)],
@@ -133,7 +133,7 @@ test("editing and deleting the source leaves past results unchanged", async (t) 
   const { app } = await createTestApp(t);
   const fixture = await createLiveRun(app);
   const { owner, activity, client } = fixture;
-  await playRun(fixture, [CORRECT_ANSWER]);
+  await completeRun(fixture, [CORRECT_ANSWER]);
   const expected = await client.getResults();
   const questionPath = `/questions/${activity.questionIds[0]}`;
 

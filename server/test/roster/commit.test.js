@@ -1,16 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import {
-  createRosterRows,
-  getStatusCodes,
-  listStudents,
-} from "../support/classFactories.js";
+import { createRosterRows, listStudents } from "../support/classFactories.js";
 import {
   createAccount,
   createClass,
   createStudent,
 } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import { createTestApp } from "../support/testApp.js";
 
 async function createFixture(t, plan = "professor") {

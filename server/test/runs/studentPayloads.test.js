@@ -17,7 +17,7 @@ const REVEALED_PROPERTY_PATTERN =
 const SCORE_PATTERN = /"(score|scoredCount)":/;
 const CLASSMATE_ANSWER = "a classmate's answer";
 
-/** Plays a two-round question, leaves a second question unopened, and serializes all that a student or projector received. */
+/** Asks a question in two rounds, leaves a second question unopened, and serializes all that a student or projector received. */
 async function capturePayloads(t, { finalRoute }) {
   const { app } = await createTestApp(t);
   const { short_text: textQuestion, multiple: unopenedQuestion } =

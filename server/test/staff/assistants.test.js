@@ -1,12 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { getStatusCodes } from "../support/classFactories.js";
 import {
   createAccount,
   createClass,
   createOwnedClass,
 } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import { connectSocket, waitForEvent } from "../support/sockets.js";
 import { createTestApp } from "../support/testApp.js";
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createResponse, listEnrollments } from "../support/classFactories.js";
+import { insertResponse, listEnrollments } from "../support/classFactories.js";
 import {
   createClass,
   createLinkedStudent,
@@ -78,7 +78,7 @@ test("moving transfers the account's responses", async (t) => {
   const { app, database, classRecord, student, postMove } =
     await createFixture(t);
   const target = await createStudent(app, classRecord);
-  await createResponse(app, classRecord, student);
+  await insertResponse(app, classRecord, student);
 
   await postMove(target);
 

@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import {
   createRosterRows,
-  getStatusCodes,
   importRoster,
   listStudents,
 } from "../support/classFactories.js";
@@ -14,7 +13,12 @@ import {
   createOwnedClass,
   createStudent,
 } from "../support/factories.js";
-import { assertError, requestJson, sendRequest } from "../support/requests.js";
+import {
+  assertError,
+  getStatusCodes,
+  requestJson,
+  sendRequest,
+} from "../support/requests.js";
 import {
   createLiveSession,
   endSession,

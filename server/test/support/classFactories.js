@@ -72,12 +72,8 @@ export async function joinWithNewAccount(
   };
 }
 
-export function getStatusCodes(responses) {
-  return responses.map((response) => response.statusCode).sort();
-}
-
 /** Inserts an open run without questions. */
-export function createSelfPacedRun(app, classRecord) {
+export function insertEmptyRun(app, classRecord) {
   const now = app.context.clock.now();
   return insertRow(app, "runs", {
     classId: classRecord.id,
@@ -90,8 +86,8 @@ export function createSelfPacedRun(app, classRecord) {
 }
 
 /** Inserts a run with one question, and the response of the linked `student` to it. */
-export async function createResponse(app, classRecord, student) {
-  const run = await createSelfPacedRun(app, classRecord);
+export async function insertResponse(app, classRecord, student) {
+  const run = await insertEmptyRun(app, classRecord);
   const question = await insertRow(app, "run_questions", {
     runId: run.id,
     questionIndex: 0,
@@ -107,4 +103,13 @@ export async function createResponse(app, classRecord, student) {
     normalizedAnswer: "4",
     submittedAt: run.startedAt,
   });
+}
+
+export async function listClasses(app, account, queryString = "") {
+  const { items } = await requestJson(
+    app,
+    account,
+    `GET /classes${queryString}`,
+  );
+  return items;
 }

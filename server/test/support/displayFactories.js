@@ -1,7 +1,7 @@
 import { requestJson, sendRequest } from "./requests.js";
 
 /** Resolves with `pairingCode` and the display token as `authToken`, so the result can send requests. */
-export async function createDisplay(app) {
+export async function createUnpairedDisplay(app) {
   const { displayToken, pairingCode } = await requestJson(
     app,
     null,
@@ -17,7 +17,7 @@ export function postPairing(app, staff, classRecord, pairingCode) {
 }
 
 export async function createPairedDisplay(app, staff, classRecord) {
-  const display = await createDisplay(app);
+  const display = await createUnpairedDisplay(app);
   const { id } = await requestJson(
     app,
     staff,

@@ -72,3 +72,12 @@ export async function listAllPages(app, actor, path, cursor) {
     ...(await listAllPages(app, actor, path, page.nextCursor)),
   ];
 }
+
+export async function listPrompts(app, owner, filters) {
+  const questions = await listAllPages(
+    app,
+    owner,
+    `/questions?limit=2&${new URLSearchParams(filters)}`,
+  );
+  return questions.map((question) => question.prompt);
+}

@@ -27,3 +27,17 @@ export function assertError(response, statusCode, code) {
     { statusCode, code },
   );
 }
+
+/** Returns the status codes of `responses` in ascending order. */
+export function getStatusCodes(responses) {
+  return responses.map((response) => response.statusCode).sort();
+}
+
+/** Starts `sendOne(index)` `requestCount` times at once and resolves with the status codes in ascending order. */
+export async function getConcurrentStatusCodes(requestCount, sendOne) {
+  return getStatusCodes(
+    await Promise.all(
+      Array.from({ length: requestCount }, (_, index) => sendOne(index)),
+    ),
+  );
+}

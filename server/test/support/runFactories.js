@@ -161,6 +161,12 @@ export async function createLiveRun(app, { anonymous, ...options } = {}) {
   return { ...fixture, ...(await launchActivity(app, fixture, { anonymous })) };
 }
 
+/** Like `createLiveRun`, with its first `question` open. */
+export async function createOpenQuestion(app, options) {
+  const fixture = await createLiveRun(app, options);
+  return { ...fixture, question: await fixture.client.openQuestion() };
+}
+
 /** The run closes after one hour. */
 export async function createSelfPacedRun(app, { anonymous, ...options } = {}) {
   const fixture = await createRunnableActivity(app, options);
