@@ -4,7 +4,7 @@ import Flag from "lucide-react-native/icons/flag";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
-import CardHeading from "../library/CardHeading";
+import CardHeading from "../CardHeading";
 
 const BADGES_BY_STATE = {
   draft: { icon: PencilLine, tone: "warning" },

@@ -1,7 +1,7 @@
 import { Sheet } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import { getCategoryOptions } from "../../utils/community/categories";
-import ChipSelect from "../library/ChipSelect";
+import ChipSelect from "../ChipSelect";
 
 /** `ref` is a ref object. `onSelect` runs after the sheet has closed. */
 export default function CategorySheet({ ref, value, onSelect }) {

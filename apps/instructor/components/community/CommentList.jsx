@@ -18,7 +18,7 @@ import {
   useDeleteComment,
 } from "../../hooks/community/useComments";
 import { useBlockConfirmation } from "../../hooks/community/useModeration";
-import PagedList from "../library/PagedList";
+import PagedList from "../PagedList";
 import CommentRow from "./CommentRow";
 import ReportSheet from "./ReportSheet";
 

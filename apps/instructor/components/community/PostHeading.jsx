@@ -1,6 +1,6 @@
 import { describeActivity } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
-import CardHeading from "../library/CardHeading";
+import CardHeading from "../CardHeading";
 
 export default function PostHeading({ post }) {
   const { t } = useTranslation("community");

@@ -2,7 +2,7 @@ import { Notice, TextField } from "@rostrum/ui";
 import { useFormikContext } from "formik";
 import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
-import ChipSelect from "../library/ChipSelect";
+import ChipSelect from "../ChipSelect";
 import ChoicesField from "./ChoicesField";
 
 /** The part of the question form that depends on the question's type. */

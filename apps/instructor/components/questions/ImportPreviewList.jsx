@@ -3,7 +3,7 @@ import truncate from "lodash/truncate";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import ImportTiles from "../roster/ImportTiles";
+import ImportTiles from "../ImportTiles";
 import AnswerPreview from "./AnswerPreview";
 import QuestionCard from "./QuestionCard";
 

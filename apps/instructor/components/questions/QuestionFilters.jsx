@@ -5,7 +5,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuestionTags } from "../../hooks/library/useQuestions";
 import { QUESTION_TYPES } from "../../utils/questions/questionTypes";
-import ChipSelect from "../library/ChipSelect";
+import ChipSelect from "../ChipSelect";
 
 // The sheet is not virtualized; the search field finds the remaining tags.
 const MAX_LISTED_TAGS = 60;

@@ -8,7 +8,7 @@ import {
   questionFormSchema,
 } from "../../utils/questions/questionForm";
 import { QUESTION_TYPES } from "../../utils/questions/questionTypes";
-import ChipSelect from "../library/ChipSelect";
+import ChipSelect from "../ChipSelect";
 import AnswerFields from "./AnswerFields";
 import QuestionSource from "./QuestionSource";
 import TagsField from "./TagsField";

@@ -4,7 +4,7 @@ import Star from "lucide-react-native/icons/star";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import ToggleLeft from "lucide-react-native/icons/toggle-left";
 import { useTranslation } from "react-i18next";
-import CardHeading from "../library/CardHeading";
+import CardHeading from "../CardHeading";
 
 const ICONS_BY_TYPE = {
   single: CircleDot,

@@ -2,8 +2,8 @@ import { NoResults } from "@rostrum/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useQuestions } from "../../hooks/library/useQuestions";
-import { useServerSearch } from "../../hooks/library/useServerSearch";
-import PagedList from "../library/PagedList";
+import { useServerSearch } from "../../hooks/useServerSearch";
+import PagedList from "../PagedList";
 import QuestionFilters from "./QuestionFilters";
 
 /** The bank with its search and filters. `empty` shows when the bank has no question. */

@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { useQuestionTags } from "../../hooks/library/useQuestions";
 import { splitTags } from "../../utils/questions/questionForm";
-import ChipRow from "../library/ChipRow";
+import ChipRow from "../ChipRow";
 
 const MAX_SUGGESTIONS = 6;
 

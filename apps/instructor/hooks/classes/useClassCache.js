@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { getStudentsQueryOptions } from "../roster/useStudents";
-import { useBatchedCallback } from "./useBatchedCallback";
+import { useBatchedCallback } from "../useBatchedCallback";
 import { CLASS_LIST_KEY, getClassQueryOptions } from "./useClasses";
 import { invalidateClasses } from "./useClassMutation";
 

@@ -1,6 +1,6 @@
 import * as commentsApi from "@rostrum/api/resources/comments";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { usePagedQuery } from "../library/usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 import { getPostKey } from "./usePosts";
 
 export function useComments(postId) {

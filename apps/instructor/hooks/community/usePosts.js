@@ -4,7 +4,7 @@ import { showErrorToast } from "@rostrum/ui";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useActivityMutation } from "../library/useActivities";
 import { useLibraryMutation } from "../library/useLibraryMutation";
-import { usePagedQuery } from "../library/usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 export function getPostKey(postId) {
   return ["community", "posts", postId];

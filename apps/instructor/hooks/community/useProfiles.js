@@ -2,7 +2,7 @@ import * as profilesApi from "@rostrum/api/resources/profiles";
 import { showErrorToast } from "@rostrum/ui";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useLibraryMutation } from "../library/useLibraryMutation";
-import { usePagedQuery } from "../library/usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 const LIST_REQUESTS_BY_RELATION = {
   followers: profilesApi.listFollowers,

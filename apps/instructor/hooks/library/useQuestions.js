@@ -2,7 +2,7 @@ import { useCreateOrUpdate } from "@rostrum/api";
 import * as questionsApi from "@rostrum/api/resources/questions";
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useLibraryMutation } from "./useLibraryMutation";
-import { usePagedQuery } from "./usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 const LIST_KEY = ["questions", "list"];
 // The server's maximum, so that the first page puts most banks on the phone whole.

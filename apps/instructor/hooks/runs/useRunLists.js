@@ -3,7 +3,7 @@ import { useRunEvents } from "@rostrum/api/hooks/useRunEvents";
 import { listRuns } from "@rostrum/api/resources/runs";
 import { useRefetchOnFocus } from "@rostrum/ui";
 import { useQuery } from "@tanstack/react-query";
-import { usePagedQuery } from "../library/usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 import { getRunListKey } from "./runKeys";
 
 const MAX_PAGE_SIZE = 100;

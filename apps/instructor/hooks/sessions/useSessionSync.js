@@ -5,7 +5,7 @@ import keyBy from "lodash/keyBy";
 import uniqBy from "lodash/uniqBy";
 import { useCallback, useEffect, useMemo } from "react";
 import { getAttendanceQueryOptions } from "../attendance/useAttendance";
-import { useBatchedCallback } from "../classes/useBatchedCallback";
+import { useBatchedCallback } from "../useBatchedCallback";
 import { getLiveStateKey, getSessionKey } from "./useSessions";
 
 const CHECK_IN_FLUSH_MS = 200;

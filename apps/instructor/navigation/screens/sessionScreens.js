@@ -1,6 +1,7 @@
 import AttendanceRecordScreen from "../../screens/attendance/AttendanceRecordScreen";
 import LiveAttendanceScreen from "../../screens/attendance/LiveAttendanceScreen";
 import RefusedEditsScreen from "../../screens/attendance/RefusedEditsScreen";
+import DisplaysScreen from "../../screens/display/DisplaysScreen";
 import LiveSessionScreen from "../../screens/sessions/LiveSessionScreen";
 import PastSessionScreen from "../../screens/sessions/PastSessionScreen";
 import SessionResultsScreen from "../../screens/sessions/SessionResultsScreen";
@@ -16,4 +17,5 @@ export const sessionScreens = {
   LiveAttendance: LiveAttendanceScreen,
   AttendanceRecord: AttendanceRecordScreen,
   RefusedEdits: RefusedEditsScreen,
+  Displays: DisplaysScreen,
 };

@@ -14,10 +14,10 @@ import Users from "lucide-react-native/icons/users";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import PostCard from "../../components/community/PostCard";
-import PagedList from "../../components/library/PagedList";
+import PagedList from "../../components/PagedList";
 import TabHeader from "../../components/TabHeader";
 import { usePosts } from "../../hooks/community/usePosts";
-import { useServerSearch } from "../../hooks/library/useServerSearch";
+import { useServerSearch } from "../../hooks/useServerSearch";
 import { getCategoryOptions } from "../../utils/community/categories";
 
 /** `scope` is "all", "following" or a category. */

@@ -2,7 +2,7 @@ import { EmptyState, Screen, StackHeader, Text } from "@rostrum/ui";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import ProfileRow from "../../components/community/ProfileRow";
-import PagedList from "../../components/library/PagedList";
+import PagedList from "../../components/PagedList";
 import { useRelatedProfiles } from "../../hooks/community/useProfiles";
 
 /** The followers of a profile, or the profiles that it follows. */

@@ -16,7 +16,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import PostCard from "../../components/community/PostCard";
 import ProfileSummary from "../../components/community/ProfileSummary";
-import PagedList from "../../components/library/PagedList";
+import PagedList from "../../components/PagedList";
 import { useBlockConfirmation } from "../../hooks/community/useModeration";
 import { usePosts } from "../../hooks/community/usePosts";
 import { useProfile } from "../../hooks/community/useProfiles";

@@ -1,7 +1,7 @@
 import { EmptyState, Screen, StackHeader } from "@rostrum/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useTranslation } from "react-i18next";
-import PagedList from "../../components/library/PagedList";
+import PagedList from "../../components/PagedList";
 import RunRow from "../../components/runs/RunRow";
 import { useClass } from "../../hooks/classes/useClasses";
 import { useRunHistory } from "../../hooks/runs/useRunLists";

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
 import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
-import { renderAnalyticsTab, sessions, student } from "./analyticsData";
+import { renderAnalyticsTab, sessions, student } from "./analyticsFixtures";
 
 const emptyInsights = {
   timeZone: "UTC",

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
-import { renderAnalyticsTab, report } from "./analyticsData";
+import { renderAnalyticsTab, report } from "./analyticsFixtures";
 
 const signedReport = { ...report, url: "https://rostrum.example.edu/signed" };
 const sharedPdf = {

@@ -1,4 +1,4 @@
-import { normalizeTitle } from "../roster/headers.js";
+import { normalizeTitle } from "../normalizeTitle.js";
 import { getSingleChoiceType } from "./importRows.js";
 
 // "Multiple choice" usually means one correct answer, so its key decides the type.

@@ -1,5 +1,5 @@
 import { FileError } from "../FileError.js";
-import { normalizeTitle } from "../roster/headers.js";
+import { normalizeTitle } from "../normalizeTitle.js";
 
 const TITLES_BY_FIELD = {
   prompt: ["question", "questions", "prompt", "questiontext"],

@@ -1,3 +1,5 @@
+import { normalizeTitle } from "../normalizeTitle.js";
+
 const ID_TITLES = [
   "sisuserid",
   "studentsisid",
@@ -33,15 +35,6 @@ const EMAIL_TITLES = [
   "studentemailaddress",
 ];
 const USERNAME_TITLES = ["username", "sisloginid"];
-
-/** Ignores case, accents, spaces and punctuation. "#" reads as "number", so "Student #" is not a name column. */
-export function normalizeTitle(title) {
-  return title
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/#\s*$/, "number")
-    .replace(/[^a-z0-9]/g, "");
-}
 
 /** Returns the indexes of the `cells` that match `titles`, in the order of `titles`. */
 function findColumns(cells, titles) {

@@ -1,4 +1,5 @@
-import { findColumn, isHeaderRow, normalizeTitle } from "./headers.js";
+import { normalizeTitle } from "../normalizeTitle.js";
+import { findColumn, isHeaderRow } from "./headers.js";
 
 const STUDENT_ROLES = ["student", "learner", "studentenrollment"];
 const CANVAS_POINTS_PATTERN = /^points\spossible$/i;

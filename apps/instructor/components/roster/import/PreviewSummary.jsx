@@ -1,7 +1,7 @@
 import { ListGroup, Notice, SwitchRow } from "@rostrum/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ImportTiles from "../ImportTiles";
+import ImportTiles from "../../ImportTiles";
 import PreviewGroup from "./PreviewGroup";
 
 const GROUPS_BY_PRIORITY = ["rejectedRows", "validRows", "duplicateRows"];

@@ -1,6 +1,6 @@
 import { renderHook } from "@testing-library/react-native";
 import times from "lodash/times";
-import { useBatchedCallback } from "../../hooks/classes/useBatchedCallback";
+import { useBatchedCallback } from "../hooks/useBatchedCallback";
 
 const VALUE_COUNT = 100;
 

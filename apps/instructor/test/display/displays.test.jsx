@@ -7,7 +7,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp, stubServer } from "../../../../dev/jest/screenTest";
 import DisplayButton from "../../components/display/DisplayButton";
 import { locales } from "../../locales";
-import { accountScreens } from "../../navigation/screens/accountScreens";
+import DisplaysScreen from "../../screens/display/DisplaysScreen";
 
 const CLASS_ID = "00000000-0000-4000-8000-0000000000c1";
 const display = {
@@ -16,7 +16,7 @@ const display = {
 };
 const screens = {
   Home: () => <DisplayButton classId={CLASS_ID} />,
-  ...accountScreens,
+  Displays: DisplaysScreen,
 };
 
 initializeTranslations(locales);
