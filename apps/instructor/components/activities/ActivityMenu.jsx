@@ -2,12 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import {
   confirmAction,
   IconButton,
-  MenuSheet,
   showErrorToast,
   showToast,
 } from "@rostrum/ui";
 import Copy from "lucide-react-native/icons/copy";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { useRef } from "react";
@@ -16,13 +14,13 @@ import {
   useDeleteActivity,
   useDuplicateActivity,
 } from "../../hooks/library/useActivities";
+import MoreActionsMenu from "../MoreActionsMenu";
 import ClassChoiceSheet from "./ClassChoiceSheet";
 
 /** The owner's header actions on the Activity screen. */
 export default function ActivityMenu({ activity }) {
   const { t } = useTranslation("activities");
   const navigation = useNavigation();
-  const menuRef = useRef(null);
   const classSheetRef = useRef(null);
   const duplicateMutation = useDuplicateActivity(activity.id);
   const deleteMutation = useDeleteActivity();
@@ -65,15 +63,8 @@ export default function ActivityMenu({ activity }) {
           }
         />
       )}
-      <IconButton
-        icon={Ellipsis}
-        label={t("common:moreActions")}
-        onPress={() => menuRef.current.open()}
-      />
-      <MenuSheet
-        ref={menuRef}
+      <MoreActionsMenu
         title={activity.title}
-        titleVariant="subtitle"
         items={[
           {
             icon: Copy,

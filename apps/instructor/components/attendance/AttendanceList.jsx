@@ -10,6 +10,7 @@ import {
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { getStudentSearchText } from "../../utils/getStudentSearchText";
 import AttendanceRow from "./AttendanceRow";
 import EditQueueNotice from "./EditQueueNotice";
 
@@ -23,7 +24,6 @@ const FILTERS = {
   present: (record) => record.status === "present",
 };
 
-const getSearchText = (record) => `${record.name} ${record.externalId}`;
 const getStudentId = (record) => record.studentId;
 
 /** A screen body with search and filters. `attendance` is the result of `useAttendance`. */
@@ -38,7 +38,7 @@ export default function AttendanceList({
   const [filterName, setFilterName] = useState("all");
   const { searchText, setSearchText, isSearching, results } = useSearch(
     records,
-    getSearchText,
+    getStudentSearchText,
   );
 
   const filterOptions = Object.entries(FILTERS)

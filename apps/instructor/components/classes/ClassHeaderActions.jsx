@@ -1,22 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { IconButton, MenuSheet } from "@rostrum/ui";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { IconButton } from "@rostrum/ui";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import LogOut from "lucide-react-native/icons/log-out";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import Users from "lucide-react-native/icons/users";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeleteClass } from "../../hooks/classes/useClassActions";
 import { useLeaveClass } from "../../hooks/staff/useAssistants";
 import { canEditClass } from "../../utils/classes/canEditClass";
+import MoreActionsMenu from "../MoreActionsMenu";
 
 export default function ClassHeaderActions({ classRecord }) {
   const { t } = useTranslation("classes");
   const navigation = useNavigation();
-  const menuRef = useRef(null);
   const deleteMutation = useDeleteClass(classRecord);
   const leaveMutation = useLeaveClass(classRecord);
   const isOwner = classRecord.role === "owner";
@@ -63,17 +61,7 @@ export default function ClassHeaderActions({ classRecord }) {
           onPress={() => openScreen("ClassEditor")}
         />
       )}
-      <IconButton
-        icon={Ellipsis}
-        label={t("common:moreActions")}
-        onPress={() => menuRef.current.open()}
-      />
-      <MenuSheet
-        ref={menuRef}
-        title={classRecord.name}
-        titleVariant="subtitle"
-        items={items}
-      />
+      <MoreActionsMenu title={classRecord.name} items={items} />
     </>
   );
 }

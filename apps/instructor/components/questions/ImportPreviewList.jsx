@@ -3,6 +3,7 @@ import truncate from "lodash/truncate";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getInitialImportGroup } from "../../utils/getInitialImportGroup";
 import ImportTiles from "../ImportTiles";
 import AnswerPreview from "./AnswerPreview";
 import QuestionCard from "./QuestionCard";
@@ -35,15 +36,9 @@ function ImportRow({ row, reasonColor }) {
   );
 }
 
-function getInitialGroup(preview) {
-  return ["rejectedRows", "validRows", "duplicateRows"].find(
-    (group) => preview[group].length > 0,
-  );
-}
-
 export default function ImportPreviewList({ preview }) {
   const { t } = useTranslation("questions");
-  const [group, setGroup] = useState(getInitialGroup(preview));
+  const [group, setGroup] = useState(getInitialImportGroup(preview));
 
   return (
     <VirtualList

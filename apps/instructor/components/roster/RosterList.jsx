@@ -6,7 +6,6 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { canEditClass } from "../../utils/classes/canEditClass";
-import StudentRow from "./StudentRow";
 import StudentSearchList from "./StudentSearchList";
 
 /** The Roster section of the class screen. */
@@ -40,14 +39,6 @@ export default function RosterList({ classRecord, header }) {
           </Row>
         )
       }
-      renderStudent={(student) => (
-        <StudentRow
-          student={student}
-          onPress={() =>
-            navigation.navigate("Student", { classId, studentId: student.id })
-          }
-        />
-      )}
       empty={
         <EmptyState
           icon={Users}

@@ -1,11 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
 import { Avatar, formatPercent, joinDetails, ListRow, Text } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 
 const LOW_ATTENDANCE_RATE = 60;
 
+/** Opens the student's screen, unless `onPress` is given. */
 export default function StudentRow({ student, ...rowProps }) {
   const { t } = useTranslation("roster");
+  const navigation = useNavigation();
   const {
+    id,
+    classId,
     name,
     externalId,
     status,
@@ -33,6 +38,7 @@ export default function StudentRow({ student, ...rowProps }) {
           </Text>
         )
       }
+      onPress={() => navigation.navigate("Student", { classId, studentId: id })}
       {...rowProps}
     />
   );

@@ -1,6 +1,7 @@
 import { NoResults, QueryList, SearchField, Section } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
 import { useStudentSearch } from "../../hooks/roster/useStudents";
+import StudentRow from "./StudentRow";
 
 /** A searchable roster. `header` and `actions` hide during a search, so that the results fit above the keyboard. */
 export default function StudentSearchList({
@@ -11,7 +12,7 @@ export default function StudentSearchList({
   title,
   actions,
   empty,
-  renderStudent,
+  renderStudent = (student) => <StudentRow student={student} />,
 }) {
   const { t } = useTranslation("roster");
   const { query, search } = useStudentSearch(classId, {

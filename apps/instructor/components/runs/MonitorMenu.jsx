@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { IconButton, joinDetails, MenuSheet } from "@rostrum/ui";
+import { joinDetails } from "@rostrum/ui";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import CirclePlay from "lucide-react-native/icons/circle-play";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { getLatestRounds, getQuestionStatus } from "../../utils/runState";
+import MoreActionsMenu from "../MoreActionsMenu";
 
 /** Ends a live run, opens any unopened question, or shows the results of an opened one. */
 export default function MonitorMenu({ run, onOpenQuestion, onEnd }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
-  const menuRef = useRef(null);
 
   const questionItems = getLatestRounds(run.questions).map((question) => {
     const { questionIndex } = question;
@@ -41,18 +39,6 @@ export default function MonitorMenu({ run, onOpenQuestion, onEnd }) {
   };
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={t("common:moreActions")}
-        onPress={() => menuRef.current.open()}
-      />
-      <MenuSheet
-        ref={menuRef}
-        title={run.title}
-        titleVariant="subtitle"
-        items={[endItem, ...questionItems]}
-      />
-    </>
+    <MoreActionsMenu title={run.title} items={[endItem, ...questionItems]} />
   );
 }

@@ -1,26 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  confirmAction,
-  IconButton,
-  MenuSheet,
-  showErrorToast,
-  showToast,
-} from "@rostrum/ui";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { confirmAction, showErrorToast, showToast } from "@rostrum/ui";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import {
   useDeleteSession,
   useReopenSession,
 } from "../../hooks/sessions/useSessions";
+import MoreActionsMenu from "../MoreActionsMenu";
 
 export default function SessionMenu({ session }) {
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
-  const sheetRef = useRef(null);
   const sessionId = session.id;
   const reopenSession = useReopenSession(sessionId);
   const deleteSession = useDeleteSession(session);
@@ -50,40 +42,32 @@ export default function SessionMenu({ session }) {
   }
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={t("common:moreActions")}
-        isDisabled={reopenSession.isPending || deleteSession.isPending}
-        onPress={() => sheetRef.current.open()}
-      />
-      <MenuSheet
-        ref={sheetRef}
-        title={t("menu.title")}
-        items={[
-          session.canReopen && {
-            icon: RotateCcw,
-            label: t("menu.reopen"),
-            description: t("menu.reopenDescription"),
-            onPress: handleReopen,
-          },
-          {
-            icon: Timer,
-            label: t("menu.threshold"),
-            description: t("menu.thresholdDescription", {
-              count: session.lateAfterMin,
-            }),
-            onPress: () =>
-              navigation.navigate("SessionSettings", { sessionId }),
-          },
-          session.canDelete && {
-            icon: Trash,
-            label: t("menu.delete"),
-            isDestructive: true,
-            onPress: handleDelete,
-          },
-        ]}
-      />
-    </>
+    <MoreActionsMenu
+      isDisabled={reopenSession.isPending || deleteSession.isPending}
+      titleVariant="title"
+      title={t("menu.title")}
+      items={[
+        session.canReopen && {
+          icon: RotateCcw,
+          label: t("menu.reopen"),
+          description: t("menu.reopenDescription"),
+          onPress: handleReopen,
+        },
+        {
+          icon: Timer,
+          label: t("menu.threshold"),
+          description: t("menu.thresholdDescription", {
+            count: session.lateAfterMin,
+          }),
+          onPress: () => navigation.navigate("SessionSettings", { sessionId }),
+        },
+        session.canDelete && {
+          icon: Trash,
+          label: t("menu.delete"),
+          isDestructive: true,
+          onPress: handleDelete,
+        },
+      ]}
+    />
   );
 }

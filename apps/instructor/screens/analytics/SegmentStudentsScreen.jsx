@@ -14,8 +14,8 @@ import PeriodHeader from "../../components/analytics/PeriodHeader";
 import StudentFiguresRow from "../../components/analytics/StudentFiguresRow";
 import { useClassAnalytics } from "../../hooks/analytics/useAnalytics";
 import { SEGMENTS } from "../../utils/analytics/segments";
+import { getStudentSearchText } from "../../utils/getStudentSearchText";
 
-const getStudentText = ({ name, externalId }) => `${name} ${externalId}`;
 const getStudentId = ({ studentId }) => studentId;
 
 export default function SegmentStudentsScreen({ navigation, route }) {
@@ -25,7 +25,7 @@ export default function SegmentStudentsScreen({ navigation, route }) {
   const query = useClassAnalytics(classId, period);
   const { searchText, setSearchText, isSearching, results } = useSearch(
     query.data?.students,
-    getStudentText,
+    getStudentSearchText,
   );
   const students = useMemo(
     () =>

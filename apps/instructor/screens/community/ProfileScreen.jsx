@@ -1,8 +1,6 @@
 import { useSignedInAccount } from "@rostrum/account";
 import {
   hasQueryContent,
-  IconButton,
-  MenuSheet,
   PlaceholderScreen,
   Screen,
   Section,
@@ -11,11 +9,10 @@ import {
   useRefetchOnFocus,
 } from "@rostrum/ui";
 import Ban from "lucide-react-native/icons/ban";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import PostCard from "../../components/community/PostCard";
 import ProfileSummary from "../../components/community/ProfileSummary";
+import MoreActionsMenu from "../../components/MoreActionsMenu";
 import PagedList from "../../components/PagedList";
 import { useBlockConfirmation } from "../../hooks/community/useModeration";
 import { usePosts } from "../../hooks/community/usePosts";
@@ -25,7 +22,6 @@ export default function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation("community");
   const { accountId } = route.params;
   const isOwn = useSignedInAccount().id === accountId;
-  const menuRef = useRef(null);
   const confirmBlock = useBlockConfirmation();
   const profileQuery = useProfile(accountId);
   const postsQuery = usePosts({ authorId: accountId });
@@ -63,10 +59,9 @@ export default function ProfileScreen({ navigation, route }) {
         <StackHeader
           title={t("profile.title")}
           actions={
-            <IconButton
-              icon={Ellipsis}
-              label={t("common:moreActions")}
-              onPress={() => menuRef.current.open()}
+            <MoreActionsMenu
+              title={profile.displayName}
+              items={[{ icon: Ban, ...menuItem }]}
             />
           }
         />
@@ -86,12 +81,6 @@ export default function ProfileScreen({ navigation, route }) {
             {isOwn ? t("profile.noOwnPosts") : t("profile.noPosts")}
           </Text>
         }
-      />
-      <MenuSheet
-        ref={menuRef}
-        title={profile.displayName}
-        titleVariant="subtitle"
-        items={[{ icon: Ban, ...menuItem }]}
       />
     </Screen>
   );

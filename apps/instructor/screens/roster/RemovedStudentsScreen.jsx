@@ -1,11 +1,10 @@
 import { EmptyState, Screen, StackHeader } from "@rostrum/ui";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
-import StudentRow from "../../components/roster/StudentRow";
 import StudentSearchList from "../../components/roster/StudentSearchList";
 import { useClass } from "../../hooks/classes/useClasses";
 
-export default function RemovedStudentsScreen({ navigation, route }) {
+export default function RemovedStudentsScreen({ route }) {
   const { t } = useTranslation("roster");
   const { classId } = route.params;
   const { data: classRecord } = useClass(classId);
@@ -19,14 +18,6 @@ export default function RemovedStudentsScreen({ navigation, route }) {
       <StudentSearchList
         classId={classId}
         status="removed"
-        renderStudent={(student) => (
-          <StudentRow
-            student={student}
-            onPress={() =>
-              navigation.navigate("Student", { classId, studentId: student.id })
-            }
-          />
-        )}
         empty={
           <EmptyState
             icon={UserMinus}

@@ -18,9 +18,9 @@ import QuestionResultCard from "../../components/runs/QuestionResultCard";
 import ResultsSummary from "../../components/runs/ResultsSummary";
 import StudentResultRow from "../../components/runs/StudentResultRow";
 import { useRunResults } from "../../hooks/runs/useRunResults";
+import { getStudentSearchText } from "../../utils/getStudentSearchText";
 import { getLatestRounds } from "../../utils/runState";
 
-const getSearchText = (result) => `${result.name} ${result.externalId}`;
 const getItemId = (item) => item.studentId ?? item.id;
 const getItemType = (item) => (item.studentId ? "student" : "question");
 
@@ -30,7 +30,7 @@ export default function RunResultsScreen({ route }) {
   const query = useRunResults(runId);
   const results = hasQueryContent(query) ? query.data : undefined;
   const run = results?.run;
-  const search = useSearch(results?.items, getSearchText);
+  const search = useSearch(results?.items, getStudentSearchText);
   const [selectedView, setSelectedView] = useState(null);
   const view =
     selectedView ?? (run?.kind === "poll" ? "questions" : "students");

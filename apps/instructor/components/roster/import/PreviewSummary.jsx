@@ -1,10 +1,9 @@
 import { ListGroup, Notice, SwitchRow } from "@rostrum/ui";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { getInitialImportGroup } from "../../../utils/getInitialImportGroup";
 import ImportTiles from "../../ImportTiles";
 import PreviewGroup from "./PreviewGroup";
-
-const GROUPS_BY_PRIORITY = ["rejectedRows", "validRows", "duplicateRows"];
 
 /** What committing the import will do. */
 export default function PreviewSummary({
@@ -16,8 +15,7 @@ export default function PreviewSummary({
   const { t } = useTranslation("roster");
   const [chosenGroup, setChosenGroup] = useState(null);
   const { rejectedRows, contactUpdates, missingStudents } = preview;
-  const group =
-    chosenGroup ?? GROUPS_BY_PRIORITY.find((name) => preview[name].length > 0);
+  const group = chosenGroup ?? getInitialImportGroup(preview);
 
   return (
     <>
