@@ -23,7 +23,7 @@ export default function ActivitySettingsFields({ isClassLocked }) {
     ({ id }) => id === values.classId,
   );
   const className = values.classId ? classRecord?.name : t("noClass");
-  const closedAudience = values.classId
+  const nonPublicHint = values.classId
     ? t("editor.classOnly")
     : t("editor.private");
 
@@ -58,7 +58,7 @@ export default function ActivitySettingsFields({ isClassLocked }) {
           <SwitchRow
             label={t("editor.public")}
             description={
-              values.isPublic ? t("editor.publicHint") : closedAudience
+              values.isPublic ? t("editor.publicHint") : nonPublicHint
             }
             value={values.isPublic}
             onChange={(value) => setFieldValue("isPublic", value)}

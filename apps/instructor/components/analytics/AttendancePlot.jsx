@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 
 const PLOT_HEIGHT = 124;
-// Leaves room for the selected point at 100% and at the bottom of the axis.
+// Reserves space for the selected point at 100% and at the bottom of the axis.
 const PLOT_INSET = 8;
 const MAX_MARKED_POINTS = 30;
 

@@ -25,7 +25,7 @@ export default function LiveClassCard({ classRecord }) {
   const { id, name, term, studentCount, pendingCount, liveSession } =
     classRecord;
   const { checkedInCount } = liveSession;
-  const minutes = Math.floor(
+  const elapsedMinutes = Math.floor(
     (nowMs - Date.parse(liveSession.startedAt)) / MS_PER_MINUTE,
   );
 
@@ -42,7 +42,9 @@ export default function LiveClassCard({ classRecord }) {
             tone="success"
             icon={Radio}
             label={
-              minutes > 0 ? t("card.liveFor", { minutes }) : t("card.live")
+              elapsedMinutes > 0
+                ? t("card.liveFor", { minutes: elapsedMinutes })
+                : t("card.live")
             }
           />
           <Row gap="xs">

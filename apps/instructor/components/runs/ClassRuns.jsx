@@ -22,14 +22,12 @@ export default function ClassRuns({ classId }) {
         {!isArchived && !hasLiveRun && (
           <Button
             variant="secondary"
-
             label={t("launch.shortLabel")}
             onPress={() => sheetRef.current.open()}
           />
         )}
         <Button
           variant="secondary"
-
           label={t("history.title")}
           onPress={() => navigation.navigate("RunHistory", { classId })}
         />

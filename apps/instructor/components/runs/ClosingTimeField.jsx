@@ -7,7 +7,7 @@ import DateRow from "../DateRow";
 /** Edits the `closesAt` value, a `Date`, of `form`. */
 export default function ClosingTimeField({ form }) {
   const { t } = useTranslation("runs");
-  const [today] = useState(() => new Date(getServerTimeMs()));
+  const [now] = useState(() => new Date(getServerTimeMs()));
   const pickerProps = {
     value: form.values.closesAt,
     onChange: (closesAt) => form.setFieldValue("closesAt", closesAt),
@@ -20,7 +20,7 @@ export default function ClosingTimeField({ form }) {
           {...pickerProps}
           mode="date"
           label={t("selfPaced.closingDate")}
-          minimumDate={today}
+          minimumDate={now}
         />
         <DateRow
           {...pickerProps}

@@ -5,12 +5,12 @@ import ClosingTimeField from "./ClosingTimeField";
 
 export default function ClosingTimeForm({ run, onSaved }) {
   const { t } = useTranslation("common");
-  const updateRun = useUpdateRun(run.id);
+  const updateMutation = useUpdateRun(run.id);
   const form = useForm({
     initialValues: { closesAt: new Date(run.closesAt) },
     fieldsByErrorCode: { closing_time_passed: "closesAt" },
     async onSubmit({ closesAt }) {
-      await updateRun.mutateAsync({ closesAt: closesAt.toISOString() });
+      await updateMutation.mutateAsync({ closesAt: closesAt.toISOString() });
       onSaved();
     },
   });

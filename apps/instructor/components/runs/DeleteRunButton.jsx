@@ -7,7 +7,7 @@ import { useDeleteRun } from "../../hooks/runs/useRunResults";
 export default function DeleteRunButton({ run }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
-  const deleteRun = useDeleteRun(run, () => {
+  const deleteMutation = useDeleteRun(run, () => {
     navigation.goBack();
     showToast(t("results.deleted"));
   });
@@ -22,14 +22,14 @@ export default function DeleteRunButton({ run }) {
       confirmLabel: t("common:delete"),
       isDestructive: true,
     });
-    if (isConfirmed) deleteRun.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   return (
     <IconButton
       icon={Trash}
       label={t("results.delete")}
-      isDisabled={deleteRun.isPending}
+      isDisabled={deleteMutation.isPending}
       onPress={handleDelete}
     />
   );

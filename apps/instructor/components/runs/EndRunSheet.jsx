@@ -12,7 +12,7 @@ import {
 /** Asks whether to end `run`, and whether to reveal its opened questions. */
 export default function EndRunSheet({ ref, run }) {
   const { t } = useTranslation("runs");
-  const endRun = useEndRun(run.id);
+  const endMutation = useEndRun(run.id);
   const canReveal = hasUnrevealedQuestion(run.questions);
   const unopenedCount = run.questions.filter(
     (question) => question.openedAt === null,
@@ -24,7 +24,7 @@ export default function EndRunSheet({ ref, run }) {
     studentCount > 0 && t("extraTime.confirmMessage", { count: studentCount }),
   ];
   const handleEnd = (shouldReveal) =>
-    endRun.mutate({ shouldReveal }, { onError: showErrorToast });
+    endMutation.mutate({ shouldReveal }, { onError: showErrorToast });
 
   return (
     <MenuSheet

@@ -35,7 +35,7 @@ export default function LaunchForm({ header, activity, initialPacing }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
   const [defaultClosingTime] = useState(getEndOfTomorrow);
-  const launchRun = useLaunchRun();
+  const launchMutation = useLaunchRun();
   const { classId } = activity;
   const liveRun = useLiveRun(classId);
   const hasNoSession = useClass(classId).data?.liveSession === null;
@@ -48,7 +48,7 @@ export default function LaunchForm({ header, activity, initialPacing }) {
     },
     fieldsByErrorCode: { closing_time_passed: "closesAt" },
     async onSubmit({ pacing, closesAt, anonymous }) {
-      const run = await launchRun.mutateAsync({
+      const run = await launchMutation.mutateAsync({
         activityId: activity.id,
         anonymous,
         closesAt: pacing === "live" ? undefined : closesAt.toISOString(),
@@ -62,7 +62,7 @@ export default function LaunchForm({ header, activity, initialPacing }) {
     isLive &&
     liveRun !== undefined &&
     !form.isSubmitting &&
-    !launchRun.isSuccess;
+    !launchMutation.isSuccess;
 
   return (
     <FormScreen

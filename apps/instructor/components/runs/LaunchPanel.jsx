@@ -25,7 +25,7 @@ import QuickPollOptions from "./QuickPollOptions";
 export default function LaunchPanel({ classId, linkedActivityId, onLaunched }) {
   const { t } = useTranslation("runs");
   const query = useClassActivities(classId);
-  const launchRun = useLaunchRun();
+  const launchMutation = useLaunchRun();
   const [isAnonymous, setIsAnonymous] = useState(false);
   const [linkedActivities, otherActivities] = partition(
     query.data?.items.filter((activity) => activity.state !== "draft"),
@@ -33,8 +33,8 @@ export default function LaunchPanel({ classId, linkedActivityId, onLaunched }) {
   );
 
   function handleLaunch(request) {
-    if (!launchRun.isPending) {
-      launchRun.mutate(request, { onSuccess: onLaunched });
+    if (!launchMutation.isPending) {
+      launchMutation.mutate(request, { onSuccess: onLaunched });
     }
   }
 
@@ -60,11 +60,11 @@ export default function LaunchPanel({ classId, linkedActivityId, onLaunched }) {
 
   return (
     <View
-      aria-busy={launchRun.isPending}
-      style={[styles.panel, launchRun.isPending && styles.pending]}
+      aria-busy={launchMutation.isPending}
+      style={[styles.panel, launchMutation.isPending && styles.pending]}
     >
       <FormError
-        message={launchRun.error && getErrorMessage(launchRun.error)}
+        message={launchMutation.error && getErrorMessage(launchMutation.error)}
       />
       {linkedActivities.length > 0 && (
         <Section title={t("launch.linked")}>

@@ -6,7 +6,7 @@ import { describeTiming } from "../../utils/runState";
 /** A live run before its first question opens. */
 export default function MonitorOverview({ run, onOpenQuestion }) {
   const { t } = useTranslation("runs");
-  const count = run.questions[0].eligibleCount;
+  const { eligibleCount } = run.questions[0];
 
   return (
     <>
@@ -16,8 +16,8 @@ export default function MonitorOverview({ run, onOpenQuestion }) {
         </Text>
         <Text>
           {run.sessionId
-            ? t("monitor.checkedInCount", { count })
-            : t("monitor.enrolledCount", { count })}
+            ? t("monitor.checkedInCount", { count: eligibleCount })
+            : t("monitor.enrolledCount", { count: eligibleCount })}
         </Text>
       </Card>
       <Text variant="caption">{describeTiming(run)}</Text>

@@ -15,10 +15,10 @@ import KeyForm from "./KeyForm";
 export default function QuestionCorrections({ run, question }) {
   const { t } = useTranslation("runs");
   const sheetRef = useRef(null);
-  const correctQuestion = useCorrectQuestion(run, question.questionIndex);
+  const correctionMutation = useCorrectQuestion(run, question.questionIndex);
 
   function saveCorrection(changes) {
-    correctQuestion.mutate(changes, {
+    correctionMutation.mutate(changes, {
       onSuccess: () => showToast(t("corrections.saved")),
     });
   }
@@ -44,7 +44,7 @@ export default function QuestionCorrections({ run, question }) {
           label={t("corrections.void")}
           description={t("corrections.voidHint")}
           value={question.voided}
-          isDisabled={correctQuestion.isPending}
+          isDisabled={correctionMutation.isPending}
           onChange={(voided) => saveCorrection({ voided })}
         />
       </ListGroup>

@@ -18,7 +18,7 @@ import { getLatestRounds, hasUnrevealedQuestion } from "../../utils/runState";
 export default function ResultsSummary({ results }) {
   const { t } = useTranslation("runs");
   const { run, questions, averageScore, isReadOnly } = results;
-  const endRun = useEndRun(run.id);
+  const endMutation = useEndRun(run.id);
   const askedCount = getLatestRounds(questions).filter(
     (question) => question.openedAt !== null,
   ).length;
@@ -44,7 +44,7 @@ export default function ResultsSummary({ results }) {
       confirmLabel: t("results.revealConfirm"),
     });
     if (!isConfirmed) return;
-    endRun.mutate(
+    endMutation.mutate(
       { shouldReveal: true },
       {
         onSuccess: () => showToast(t("results.revealed")),

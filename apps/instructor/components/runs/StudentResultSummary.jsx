@@ -15,7 +15,7 @@ import { describeStudentResult } from "../../utils/runState";
 
 export default function StudentResultSummary({ run, result, isReadOnly }) {
   const { t } = useTranslation("runs");
-  const setExcusal = useSetExcusal(run, result.studentId);
+  const excusalMutation = useSetExcusal(run, result.studentId);
 
   return (
     <>
@@ -38,8 +38,8 @@ export default function StudentResultSummary({ run, result, isReadOnly }) {
             label={t(`excusal.label.${run.kind}`)}
             description={t("excusal.hint")}
             value={result.excused}
-            isDisabled={setExcusal.isPending}
-            onChange={setExcusal.mutate}
+            isDisabled={excusalMutation.isPending}
+            onChange={excusalMutation.mutate}
           />
         </ListGroup>
       )}

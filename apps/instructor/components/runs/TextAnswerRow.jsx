@@ -10,7 +10,7 @@ export default function TextAnswerRow({
   canGrade,
 }) {
   const { t } = useTranslation("runs");
-  const gradeTextAnswer = useGradeTextAnswer(run, questionIndex);
+  const gradeMutation = useGradeTextAnswer(run, questionIndex);
   const { text, count } = textAnswer;
   const isAccepted = textAnswer.isCorrect === true;
   const description = joinDetails(
@@ -32,8 +32,8 @@ export default function TextAnswerRow({
       title={text}
       description={description}
       isSelected={isAccepted}
-      isDisabled={gradeTextAnswer.isPending}
-      onPress={() => gradeTextAnswer.mutate({ text, isAccepted: !isAccepted })}
+      isDisabled={gradeMutation.isPending}
+      onPress={() => gradeMutation.mutate({ text, isAccepted: !isAccepted })}
     />
   );
 }

@@ -14,7 +14,7 @@ import { useCheckInCode } from "../../hooks/sessions/useCheckInCode";
 import CodePlaceholder from "./CodePlaceholder";
 import QrCard from "./QrCard";
 
-// Leaves room for the counter in a short or wide window.
+// Reserves space for the counter in a short or wide window.
 const MAX_QR_HEIGHT_RATIO = 0.6;
 
 function formatFallbackCode(fallbackCode) {

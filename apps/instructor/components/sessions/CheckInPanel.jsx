@@ -17,9 +17,9 @@ import RecentCheckIns from "./RecentCheckIns";
 
 /** The part of the live screen below the codes. Marking by hand stays available when `liveQuery` fails. */
 export default function CheckInPanel({ session, liveQuery }) {
-  const liveState = liveQuery.data;
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
+  const liveState = liveQuery.data;
   const joinCode = useClass(session.classId).data?.joinCode;
   const openAttendance = () =>
     navigation.navigate("LiveAttendance", { sessionId: session.id });

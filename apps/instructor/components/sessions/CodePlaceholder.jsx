@@ -3,7 +3,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-/** Takes the place of the codes while no current one is available. */
+/** Replaces the codes while no current one is available. */
 export default function CodePlaceholder({ minHeight, hasFailed }) {
   const { t } = useTranslation("sessions");
 

@@ -4,7 +4,7 @@ import { useEndSession } from "../../hooks/sessions/useSessions";
 
 export default function EndSessionButton({ sessionId }) {
   const { t } = useTranslation("sessions");
-  const endSession = useEndSession(sessionId);
+  const endMutation = useEndSession(sessionId);
 
   async function handlePress() {
     const isConfirmed = await confirmAction({
@@ -14,7 +14,7 @@ export default function EndSessionButton({ sessionId }) {
       cancelLabel: t("end.cancel"),
       isDestructive: true,
     });
-    if (isConfirmed) endSession.mutate(undefined, { onError: showErrorToast });
+    if (isConfirmed) endMutation.mutate(undefined, { onError: showErrorToast });
   }
 
   return (
@@ -22,7 +22,7 @@ export default function EndSessionButton({ sessionId }) {
       variant="danger"
       label={t("end.action")}
       onPress={handlePress}
-      isLoading={endSession.isPending}
+      isLoading={endMutation.isPending}
     />
   );
 }

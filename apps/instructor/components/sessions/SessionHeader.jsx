@@ -1,7 +1,7 @@
 import { formatDate, joinDetails, StackHeader } from "@rostrum/ui";
 import truncate from "lodash/truncate";
 
-// Leaves room for the date, which tells the sessions of a class apart.
+// Reserves space for the date, which distinguishes the sessions of a class.
 const MAX_NAME_LENGTH = 20;
 
 /** `session` is undefined while it loads. */

@@ -14,11 +14,11 @@ export default function SessionMenu({ session }) {
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
   const sessionId = session.id;
-  const reopenSession = useReopenSession(sessionId);
-  const deleteSession = useDeleteSession(session);
+  const reopenMutation = useReopenSession(sessionId);
+  const deleteMutation = useDeleteSession(session);
 
   function handleReopen() {
-    reopenSession.mutate(undefined, {
+    reopenMutation.mutate(undefined, {
       onSuccess: () => navigation.replace("LiveSession", { sessionId }),
       onError: showErrorToast,
     });
@@ -33,7 +33,7 @@ export default function SessionMenu({ session }) {
     });
     if (!isConfirmed) return;
     try {
-      await deleteSession.mutateAsync();
+      await deleteMutation.mutateAsync();
       navigation.goBack();
       showToast(t("delete.done"));
     } catch (error) {
@@ -43,7 +43,7 @@ export default function SessionMenu({ session }) {
 
   return (
     <MoreActionsMenu
-      isDisabled={reopenSession.isPending || deleteSession.isPending}
+      isDisabled={reopenMutation.isPending || deleteMutation.isPending}
       titleVariant="title"
       title={t("menu.title")}
       items={[

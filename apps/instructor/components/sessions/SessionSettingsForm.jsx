@@ -11,7 +11,7 @@ const validationSchema = object({ lateAfterMin: lateAfterMinSchema });
 export default function SessionSettingsForm({ header, session }) {
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
-  const updateSession = useUpdateSession(session.id);
+  const updateMutation = useUpdateSession(session.id);
 
   const form = useForm({
     initialValues: {
@@ -20,7 +20,7 @@ export default function SessionSettingsForm({ header, session }) {
     },
     validationSchema,
     async onSubmit(values) {
-      await updateSession.mutateAsync(values);
+      await updateMutation.mutateAsync(values);
       navigation.goBack();
       showToast(t("settings.saved"));
     },

@@ -39,7 +39,7 @@ export default function SessionStartForm({ header, classes }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const id = useGeneratedId();
-  const startSession = useStartSession();
+  const startMutation = useStartSession();
 
   const form = useForm({
     initialValues: {
@@ -48,7 +48,7 @@ export default function SessionStartForm({ header, classes }) {
     },
     validationSchema,
     async onSubmit(values) {
-      const session = await startSession.mutateAsync({ id, ...values });
+      const session = await startMutation.mutateAsync({ id, ...values });
       navigation.replace("LiveSession", { sessionId: session.id });
     },
   });

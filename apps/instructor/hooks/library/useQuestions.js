@@ -5,7 +5,7 @@ import { useLibraryMutation } from "./useLibraryMutation";
 import { usePagedQuery } from "../usePagedQuery";
 
 const LIST_KEY = ["questions", "list"];
-// The server's maximum, so that the first page puts most banks on the phone whole.
+// The server's maximum, so that the first page caches most banks completely.
 const PAGE_SIZE = 200;
 
 /** `filters` is `{ search, type, tag }`. */

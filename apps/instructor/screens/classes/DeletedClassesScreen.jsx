@@ -25,7 +25,7 @@ export default function DeletedClassesScreen() {
   const { t } = useTranslation("classes");
   const query = useDeletedClasses();
   const restoreMutation = useRestoreDeletedClass();
-  const purge = usePurgeDeletedClass();
+  const purgeMutation = usePurgeDeletedClass();
 
   function renderClass({ item }) {
     const { id, name, term, studentCount, sessionCount, restorableUntil } =
@@ -55,8 +55,10 @@ export default function DeletedClassesScreen() {
             variant="danger"
             label={t("purge.action")}
             accessibilityLabel={t("purge.label", { name })}
-            isLoading={purge.isPending && purge.variables.id === id}
-            onPress={() => purge.runAction(item)}
+            isLoading={
+              purgeMutation.isPending && purgeMutation.variables.id === id
+            }
+            onPress={() => purgeMutation.runAction(item)}
           />
           <Button
             label={t("deleted.restore")}

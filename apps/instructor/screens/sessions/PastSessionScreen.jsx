@@ -27,7 +27,7 @@ export default function PastSessionScreen({ navigation, route }) {
   const [now] = useState(() => new Date());
   const id = useGeneratedId();
   const className = useClass(classId).data?.name;
-  const recordPastSession = useRecordPastSession(classId);
+  const recordMutation = useRecordPastSession(classId);
 
   const form = useForm({
     initialValues: {
@@ -36,7 +36,7 @@ export default function PastSessionScreen({ navigation, route }) {
     },
     fieldsByErrorCode: { start_in_future: "startedAt" },
     async onSubmit({ startedAt, initialStatus }) {
-      const session = await recordPastSession.mutateAsync({
+      const session = await recordMutation.mutateAsync({
         id,
         initialStatus,
         startedAt: startedAt.toISOString(),

@@ -80,9 +80,10 @@ test("a save that is retried after a network error sends the same question", asy
   await pressButton("Save question");
 
   await screen.findByText("Question saved");
-  const [first, second] = stubServer.getRequests("createQuestion");
-  expect(second.body).toMatchObject({
-    id: first.body.id,
+  const [firstRequest, secondRequest] =
+    stubServer.getRequests("createQuestion");
+  expect(secondRequest.body).toMatchObject({
+    id: firstRequest.body.id,
     prompt: "How clear was it?",
   });
 });

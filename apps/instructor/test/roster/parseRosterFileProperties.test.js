@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import rosterLocale from "../../locales/en/roster.json";
 import { parseRosterFile } from "../../utils/roster/parseRosterFile";
 
-const RUN_OPTIONS = { seed: 20270111, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 500 };
 
 const fragmentArbitrary = fc.oneof(
   fc.constantFrom(
@@ -64,7 +64,7 @@ test("arbitrary bytes give request rows or an error code that has a text", () =>
         return error.code in rosterLocale.errors;
       }
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -98,6 +98,6 @@ test("the rows do not depend on the delimiter, line ending, quoting, BOM or titl
         expect(rows).toMatchObject(students);
       },
     ),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });

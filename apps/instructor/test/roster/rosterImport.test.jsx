@@ -9,15 +9,15 @@ async function chooseFile(
   text,
   { size = text.length, missingStudents = [] } = {},
 ) {
-  const respondWithPlan = ({ body }) => ({
+  const respondWithPreview = ({ body }) => ({
     validRows: body.rows,
     duplicateRows: [],
     rejectedRows: [],
     contactUpdates: [],
     missingStudents,
   });
-  stubServer.setResponse("previewRoster", respondWithPlan);
-  stubServer.setResponse("commitRoster", respondWithPlan);
+  stubServer.setResponse("previewRoster", respondWithPreview);
+  stubServer.setResponse("commitRoster", respondWithPreview);
   const files = {
     pickFile: async () => ({
       name: "roster.csv",

@@ -36,7 +36,7 @@ export function hasPromptTitle(cells) {
   return cells.some((cell) => classifyTitle(cell).field === "prompt");
 }
 
-/** A second known title tells the header from a title row that only says "Questions". */
+/** A second known title distinguishes the header from a title row that only says "Questions". */
 export function isHeaderRow(cells) {
   return (
     hasPromptTitle(cells) &&

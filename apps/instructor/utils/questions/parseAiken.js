@@ -10,19 +10,19 @@ function groupLines(lines) {
   lines.forEach((line, index) => {
     if (line === "") return;
     const group = groups.at(-1);
-    const isOpen = group !== undefined && group.answer === undefined;
+    const isUnanswered = group !== undefined && group.answer === undefined;
     const answerMatch = line.match(ANSWER_PATTERN);
     const choiceMatch = line.match(CHOICE_PATTERN);
 
-    if (isOpen && answerMatch) {
+    if (isUnanswered && answerMatch) {
       group.answer = answerMatch[1];
-    } else if (isOpen && choiceMatch) {
+    } else if (isUnanswered && choiceMatch) {
       group.choices.push({
         letter: choiceMatch[1].toUpperCase(),
         text: choiceMatch[2],
       });
     } else if (
-      isOpen &&
+      isUnanswered &&
       group.choices.length === 0 &&
       lines[index - 1] !== ""
     ) {

@@ -18,11 +18,17 @@ export default function CommitFooter({
 }) {
   const { t } = useTranslation("roster");
   const navigation = useNavigation();
-  const commit = useCommitRoster(classId, rosterFile, ({ validRows }) => {
-    showToast(t("import.done", { count: validRows.length }));
-    navigation.popTo("Class", { classId });
-  });
-  useDiscardConfirmation(rosterFile.isMappingEdited && !commit.isPending);
+  const commitMutation = useCommitRoster(
+    classId,
+    rosterFile,
+    ({ validRows }) => {
+      showToast(t("import.done", { count: validRows.length }));
+      navigation.popTo("Class", { classId });
+    },
+  );
+  useDiscardConfirmation(
+    rosterFile.isMappingEdited && !commitMutation.isPending,
+  );
 
   const addedCount = preview?.validRows.length ?? 0;
   const removedCount =
@@ -41,12 +47,16 @@ export default function CommitFooter({
 
   return (
     <>
-      <FormError message={commit.error && getErrorMessage(commit.error)} />
+      <FormError
+        message={commitMutation.error && getErrorMessage(commitMutation.error)}
+      />
       <Button
         label={getLabel()}
         isDisabled={!hasChanges}
-        isLoading={commit.isPending}
-        onPress={() => commit.mutate({ removeMissing: removedCount > 0 })}
+        isLoading={commitMutation.isPending}
+        onPress={() =>
+          commitMutation.mutate({ removeMissing: removedCount > 0 })
+        }
       />
     </>
   );

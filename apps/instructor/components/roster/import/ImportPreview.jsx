@@ -71,7 +71,7 @@ export default function ImportPreview({
       <ScrollContent>
         <FormError message={errorMessage} />
         {!query.isEnabled && <Notice message={t("columns.required")} />}
-        {/* Columns that the user must choose stay in place when the preview appears. */}
+        {/* Columns that the user must choose come first, so that the preview does not shift them. */}
         {!isHeaderDetected && mappingSection}
         {query.isEnabled && !hasPreview && (
           <QueryPlaceholder query={query} skeleton="card" />

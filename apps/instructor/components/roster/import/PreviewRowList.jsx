@@ -5,7 +5,7 @@ import PreviewRow from "./PreviewRow";
 
 const getRowKey = (row) => String(row.lineNumber ?? row.id);
 
-/** Every row of one group, in place of the preview. Going back calls `onClose` instead of leaving the import. */
+/** Replaces the preview with every row of one group. Going back calls `onClose` instead of leaving the import. */
 export default function PreviewRowList({
   query,
   fileName,
