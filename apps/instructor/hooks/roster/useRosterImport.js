@@ -4,44 +4,47 @@ import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import uniqueId from "lodash/uniqueId";
 import { useState } from "react";
 import { pickFileBytes } from "../../utils/pickFileBytes";
-import { parseRosterFile } from "../../utils/roster/parseRosterFile";
+import {
+  parseRosterFile,
+  remapRosterFile,
+} from "../../utils/roster/parseRosterFile";
 import { useClassMutation } from "../classes/useClassMutation";
 
-function parseFile({ id, name, bytes }, columnMapping) {
-  return {
-    id,
-    name,
-    bytes,
-    isMappingEdited: Boolean(columnMapping),
-    ...parseRosterFile(bytes, columnMapping),
-  };
-}
-
-/** Holds the chosen file and its parse result. After an `error`, `rosterFile` keeps its previous value. */
+/** Holds the chosen file's parse result. After an `error`, `rosterFile` keeps its previous value. */
 export function useRosterFile() {
   const { files } = useServices();
   const [rosterFile, setRosterFile] = useState(null);
-  const {
-    mutate: loadFile,
-    error,
-    isPending,
-  } = useMutation({
-    async mutationFn({ file, columnMapping }) {
-      const source = file ?? (await pickFileBytes(files));
-      if (source) {
-        setRosterFile(parseFile({ id: uniqueId(), ...source }, columnMapping));
-      }
-    },
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: (updateRosterFile) => updateRosterFile(),
     gcTime: 0,
   });
+
+  async function loadPickedFile() {
+    const file = await pickFileBytes(files);
+    if (!file) return;
+    setRosterFile({
+      ...parseRosterFile(file.bytes),
+      id: uniqueId(),
+      name: file.name,
+      isMappingEdited: false,
+    });
+  }
+
+  function remapColumns(columnMapping) {
+    setRosterFile({
+      ...rosterFile,
+      ...remapRosterFile(rosterFile, columnMapping),
+      isMappingEdited: true,
+    });
+  }
 
   return {
     rosterFile,
     error,
     isReading: isPending,
-    pickFile: () => loadFile({}),
+    pickFile: () => mutate(loadPickedFile),
     setColumnMapping: (columnMapping) =>
-      loadFile({ file: rosterFile, columnMapping }),
+      mutate(() => remapColumns(columnMapping)),
   };
 }
 

@@ -1,6 +1,9 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { parseRosterFile } from "../../utils/roster/parseRosterFile";
+import {
+  parseRosterFile,
+  remapRosterFile,
+} from "../../utils/roster/parseRosterFile";
 
 const HEADER = "student_id,name,email";
 
@@ -138,6 +141,35 @@ test("hasHeader skips an unrecognized header and the title above it", () => {
 
   expect(rows).toMatchObject([{ externalId: "1", name: "Weber" }]);
 });
+
+test("remapRosterFile reads the ID from the chosen column", () => {
+  const rosterFile = parseLines(["ID,Name,Badge", "1,Amara,B7"]);
+
+  const { rows } = remapRosterFile(rosterFile, { externalId: 2, name: 1 });
+
+  expect(rows).toMatchObject([{ externalId: "B7", name: "Amara" }]);
+});
+
+test.each([
+  [true, ["Weber"]],
+  [false, ["Nachname", "Weber"]],
+])(
+  "remapRosterFile applies a change of hasHeader to %s",
+  (hasHeader, expectedNames) => {
+    const columnMapping = { externalId: 0, name: 1 };
+    const rosterFile = parseLines(["Matrikelnummer;Nachname", "1;Weber"], {
+      ...columnMapping,
+      hasHeader: !hasHeader,
+    });
+
+    const { rows } = remapRosterFile(rosterFile, {
+      ...columnMapping,
+      hasHeader,
+    });
+
+    expect(rows.map((row) => row.name)).toEqual(expectedNames);
+  },
+);
 
 test("a million empty rows below the data are ignored", () => {
   expect(

@@ -61,11 +61,55 @@ function describeColumns(headerCells, studentRecords) {
 }
 
 /** A declared header is the first row with several titles; a row with one cell above it is the file's title. */
-function findDeclaredHeader(records, columnMapping) {
+function findDeclaredHeader(records, hasHeader) {
   const header =
-    columnMapping?.hasHeader &&
-    records.find(({ cells }) => cells.filter(Boolean).length > 1);
+    hasHeader && records.find(({ cells }) => cells.filter(Boolean).length > 1);
   return header || { lineNumber: 0, cells: [] };
+}
+
+/** Separates `records` into the header, the student records and the skipped rows. */
+function buildRosterTable(records, hasHeader) {
+  const detectedHeader = records.find(({ cells }) => isHeaderRow(cells));
+  const header = detectedHeader ?? findDeclaredHeader(records, hasHeader);
+  const canvasIdColumn = findCanvasIdColumn(header.cells, records);
+
+  const { studentRecords, skippedRows } = partitionRecords(records, {
+    header,
+    isCanvasGradebook: canvasIdColumn !== null,
+  });
+  if (studentRecords.length > MAX_ROW_COUNT) throw createTooManyRowsError();
+  if (studentRecords.length === 0) {
+    const hasOtherRoles = skippedRows.some(
+      (row) => row.reason === "other_role",
+    );
+    throw new FileError({
+      code: hasOtherRoles ? "no_student_roles" : "no_student_rows",
+      message: "The file has no student rows.",
+    });
+  }
+
+  return {
+    records,
+    header,
+    studentRecords,
+    skippedRows,
+    canvasIdColumn,
+    columns: describeColumns(header.cells, studentRecords),
+    isHeaderDetected: Boolean(detectedHeader),
+  };
+}
+
+function applyColumnMapping(table, columnMapping) {
+  const { studentRecords, canvasIdColumn } = table;
+  return {
+    ...table,
+    columnMapping,
+    rows: columnMapping
+      ? studentRecords.map((record) => mapRecord(record, columnMapping))
+      : [],
+    hasCanvasIds:
+      canvasIdColumn !== null && columnMapping.externalId === canvasIdColumn,
+  };
 }
 
 /**
@@ -82,38 +126,19 @@ export function parseRosterFile(bytes, chosenMapping) {
     maxRecordCount: MAX_RECORD_COUNT,
     createTooManyRowsError,
   });
-  const detectedHeader = records.find(({ cells }) => isHeaderRow(cells));
-  const header = detectedHeader ?? findDeclaredHeader(records, chosenMapping);
-  const canvasIdColumn = findCanvasIdColumn(header.cells, records);
-  const isCanvasGradebook = canvasIdColumn !== null;
+  const table = buildRosterTable(records, chosenMapping?.hasHeader);
+  const detectedMapping = table.isHeaderDetected
+    ? detectColumnMapping(table.header.cells, table.studentRecords)
+    : null;
+  return applyColumnMapping(table, chosenMapping ?? detectedMapping);
+}
 
-  const { studentRecords, skippedRows } = partitionRecords(records, {
-    header,
-    isCanvasGradebook,
-  });
-  if (studentRecords.length > MAX_ROW_COUNT) throw createTooManyRowsError();
-  if (studentRecords.length === 0) {
-    const hasOtherRoles = skippedRows.some(
-      (row) => row.reason === "other_role",
-    );
-    throw new FileError({
-      code: hasOtherRoles ? "no_student_roles" : "no_student_rows",
-      message: "The file has no student rows.",
-    });
-  }
-
-  const columnMapping =
-    chosenMapping ??
-    (detectedHeader ? detectColumnMapping(header.cells, studentRecords) : null);
-  return {
-    rows: columnMapping
-      ? studentRecords.map((record) => mapRecord(record, columnMapping))
-      : [],
-    columns: describeColumns(header.cells, studentRecords),
-    columnMapping,
-    skippedRows,
-    isHeaderDetected: Boolean(detectedHeader),
-    hasCanvasIds:
-      isCanvasGradebook && columnMapping.externalId === canvasIdColumn,
-  };
+/** Applies `columnMapping` to a `parseRosterFile` result without parsing the file again. Throws a `FileError`. */
+export function remapRosterFile(rosterFile, columnMapping) {
+  const { hasHeader } = columnMapping;
+  const table =
+    hasHeader === rosterFile.columnMapping?.hasHeader
+      ? rosterFile
+      : buildRosterTable(rosterFile.records, hasHeader);
+  return applyColumnMapping(table, columnMapping);
 }
