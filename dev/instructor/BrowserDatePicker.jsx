@@ -1,10 +1,24 @@
 import { theme } from "@rostrum/ui";
 
-function getLocalParts(value) {
-  const localTime = new Date(
-    value.getTime() - value.getTimezoneOffset() * 60_000,
-  ).toISOString();
-  return { date: localTime.slice(0, 10), time: localTime.slice(11, 16) };
+/** Returns `{ date: "2027-01-11", time: "09:30" }` for `value` in `timeZone`. */
+function getZonedParts(value, timeZone) {
+  // The Swedish locale formats dates and times as ISO 8601.
+  const [date, time] = value.toLocaleString("sv-SE", { timeZone }).split(" ");
+  return { date: date.padStart(10, "0"), time: time.slice(0, 5) };
+}
+
+function parseAsUtc({ date, time }) {
+  return Date.parse(`${date}T${time}Z`);
+}
+
+/** The inverse of `getZonedParts`. */
+function parseZonedParts(parts, timeZone) {
+  const utcMs = parseAsUtc(parts);
+  const getOffsetMs = (timeMs) =>
+    parseAsUtc(getZonedParts(new Date(timeMs), timeZone)) - timeMs;
+  // The offset at `utcMs` can be on the other side of a daylight saving transition.
+  const estimatedMs = utcMs - getOffsetMs(utcMs);
+  return new Date(utcMs - getOffsetMs(estimatedMs));
 }
 
 export default function BrowserDatePicker({
@@ -12,17 +26,17 @@ export default function BrowserDatePicker({
   mode,
   value,
   onChange,
+  timeZone,
   minimumDate,
   maximumDate,
 }) {
-  const parts = getLocalParts(value);
+  const parts = getZonedParts(value, timeZone);
   const formatBound = (bound) =>
-    bound && mode === "date" ? getLocalParts(bound).date : undefined;
+    bound && mode === "date" ? getZonedParts(bound, timeZone).date : undefined;
 
   function handleChange({ target }) {
     if (target.value === "") return;
-    const { date, time } = { ...parts, [mode]: target.value };
-    onChange(new Date(`${date}T${time}`));
+    onChange(parseZonedParts({ ...parts, [mode]: target.value }, timeZone));
   }
 
   return (

@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 
 /**
  * A compact control that edits the date or time part of `value` (a Date), as `mode` says.
+ * It shows and reads them in `timeZone`, which defaults to the device's zone.
  * iOS renders the picker inline; Android opens it as a dialog.
  */
 export default function DatePicker({
@@ -14,12 +15,14 @@ export default function DatePicker({
   mode,
   value,
   onChange,
+  timeZone,
   minimumDate,
   maximumDate,
 }) {
   const pickerProps = {
     mode,
     value,
+    timeZoneName: timeZone,
     minimumDate,
     maximumDate,
     onValueChange: (event, date) => onChange(date),
@@ -37,7 +40,11 @@ export default function DatePicker({
     );
   }
 
-  const valueText = formatDate(value, mode === "date" ? "fullDate" : "time");
+  const valueText = formatDate(
+    value,
+    mode === "date" ? "fullDate" : "time",
+    timeZone,
+  );
   return (
     <Chip
       label={valueText}

@@ -15,6 +15,10 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { useSaveClass } from "../../hooks/classes/useClassActions";
+import {
+  describeClassTimeZone,
+  getDeviceTimeZone,
+} from "../../utils/classes/timeZones";
 import ModeField from "../sessions/ModeField";
 
 const validationSchema = object({
@@ -28,9 +32,7 @@ export default function ClassForm({ classRecord, canDiscard, children }) {
   const navigation = useNavigation();
   const termInputRef = useRef(null);
   const { mutateAsync: saveClass } = useSaveClass(classRecord?.id);
-  const [deviceTimeZone] = useState(
-    () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
-  );
+  const [deviceTimeZone] = useState(getDeviceTimeZone);
 
   const form = useForm({
     initialValues: {
@@ -82,9 +84,7 @@ export default function ClassForm({ classRecord, canDiscard, children }) {
       {timeZone !== deviceTimeZone && (
         <Notice
           icon={Globe}
-          message={t("editor.otherTimeZone", {
-            timeZone: timeZone.replace(/_/g, " "),
-          })}
+          message={describeClassTimeZone(timeZone)}
           action={{
             label: t("editor.useDeviceTimeZone"),
             onPress: () => form.setFieldValue("timeZone", deviceTimeZone),

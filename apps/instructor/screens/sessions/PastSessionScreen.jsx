@@ -12,6 +12,10 @@ import { useTranslation } from "react-i18next";
 import DateRow from "../../components/DateRow";
 import { useClass } from "../../hooks/classes/useClasses";
 import { useRecordPastSession } from "../../hooks/sessions/useSessions";
+import {
+  describeClassTimeZone,
+  getDeviceTimeZone,
+} from "../../utils/classes/timeZones";
 
 const INITIAL_STATUSES = ["present", "absent"];
 
@@ -26,7 +30,9 @@ export default function PastSessionScreen({ navigation, route }) {
   const { t } = useTranslation("sessions");
   const [now] = useState(() => new Date());
   const id = useGeneratedId();
-  const className = useClass(classId).data?.name;
+  const [deviceTimeZone] = useState(getDeviceTimeZone);
+  const { name: className, timeZone = deviceTimeZone } =
+    useClass(classId).data ?? {};
   const recordMutation = useRecordPastSession(classId);
 
   const form = useForm({
@@ -46,6 +52,7 @@ export default function PastSessionScreen({ navigation, route }) {
   });
   const pickerProps = {
     value: form.values.startedAt,
+    timeZone,
     onChange: (date) => form.setFieldValue("startedAt", date),
   };
 
@@ -55,7 +62,15 @@ export default function PastSessionScreen({ navigation, route }) {
       header={<StackHeader title={t("past.title")} subtitle={className} />}
       submitLabel={t("past.submit")}
     >
-      <Field label={t("past.when")} error={form.errors.startedAt}>
+      <Field
+        label={t("past.when")}
+        hint={
+          timeZone === deviceTimeZone
+            ? undefined
+            : describeClassTimeZone(timeZone)
+        }
+        error={form.errors.startedAt}
+      >
         <ListGroup>
           <DateRow
             label={t("past.date")}

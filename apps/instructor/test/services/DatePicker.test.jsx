@@ -20,6 +20,30 @@ const selectDate = Platform.select({
   },
 });
 
+const getPlatformPickerProps = Platform.select({
+  ios: () => screen.getByLabelText("From").props,
+  async android() {
+    await fireEvent.press(screen.getByRole("button"));
+    return DateTimePickerAndroid.open.mock.lastCall[0];
+  },
+});
+
+test("DatePicker passes timeZone to the platform picker", async () => {
+  await render(
+    <DatePicker
+      label="From"
+      mode="time"
+      value={new Date("2027-01-11T10:00:00Z")}
+      timeZone="Asia/Tokyo"
+      onChange={jest.fn()}
+    />,
+  );
+
+  expect(await getPlatformPickerProps()).toMatchObject({
+    timeZoneName: "Asia/Tokyo",
+  });
+});
+
 test("DatePicker reports the date that the platform picker selects", async () => {
   const handleChange = jest.fn();
   const selectedDate = new Date("2027-02-01T10:00:00Z");

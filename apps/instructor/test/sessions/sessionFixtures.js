@@ -47,7 +47,6 @@ const classRecord = {
   term: null,
   joinCode: "K7M4QX",
   defaultMode: "hybrid",
-  timeZone: "UTC",
   externalIdType: "institution",
   archived: false,
   createdAt: session.startedAt,
@@ -96,14 +95,14 @@ export function stubLiveState(overrides) {
   }));
 }
 
-export function stubSession({ isLive }) {
+export function stubSession({ isLive, timeZone = session.timeZone }) {
   const liveSession = isLive
     ? { id: session.id, startedAt: session.startedAt, checkedInCount: 0 }
     : null;
   stubServer.setResponse("listClasses", {
-    items: [{ ...classRecord, liveSession }],
+    items: [{ ...classRecord, timeZone, liveSession }],
   });
-  stubServer.setResponse("getClass", { ...classRecord, liveSession });
+  stubServer.setResponse("getClass", { ...classRecord, timeZone, liveSession });
   stubServer.setResponse("getSession", session);
   stubServer.setResponse("listAttendance", {
     items: [record],

@@ -15,6 +15,19 @@ async function openSessionStart() {
   await screen.findByText("Mode");
 }
 
+/** Resolves with the `DatePicker` mock. */
+async function openPastSession({ timeZone } = {}) {
+  const DatePicker = jest.fn(() => null);
+  stubSession({ isLive: false, timeZone });
+  stubServer.setResponse("listSessions", { items: [] });
+  await renderApp(App, { services: { DatePicker } });
+  await pressButton(/^Biology 101/);
+  await pressButton("Sessions", "radio");
+  await pressButton("Record a past session");
+  await screen.findByText("When was it?");
+  return DatePicker;
+}
+
 test("the start form submits the class's default mode and a threshold of 10", async () => {
   stubServer.setResponse("startSession", session);
   await openSessionStart();
@@ -62,14 +75,20 @@ test("the settings form rejects a fractional threshold", async () => {
   ).toBeOnTheScreen();
 });
 
+test("the past session pickers use the class's time zone", async () => {
+  const DatePicker = await openPastSession({ timeZone: "Asia/Tokyo" });
+
+  expect(DatePicker.mock.calls.slice(-2).map(([props]) => props)).toMatchObject(
+    [
+      { mode: "date", timeZone: "Asia/Tokyo" },
+      { mode: "time", timeZone: "Asia/Tokyo" },
+    ],
+  );
+});
+
 test("the past session form shows start_in_future", async () => {
-  stubSession({ isLive: false });
-  stubServer.setResponse("listSessions", { items: [] });
   stubServer.setError("recordPastSession", 400, "start_in_future");
-  await renderApp(App, { services: { DatePicker: () => null } });
-  await pressButton(/^Biology 101/);
-  await pressButton("Sessions", "radio");
-  await pressButton("Record a past session");
+  await openPastSession();
 
   await pressButton("Record session");
 
