@@ -4,7 +4,7 @@ import Flag from "lucide-react-native/icons/flag";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
-import CardHeading from "../CardHeading";
+import CaptionedBadge from "../CaptionedBadge";
 
 const BADGES_BY_STATE = {
   draft: { icon: PencilLine, tone: "warning" },
@@ -16,7 +16,7 @@ const BADGES_BY_STATE = {
 export default function ActivityHeading({ activity }) {
   const { t } = useTranslation("activities");
   return (
-    <CardHeading
+    <CaptionedBadge
       {...BADGES_BY_STATE[activity.state]}
       label={t(`state.${activity.state}`)}
       caption={describeActivity(activity.kind, activity.questionIds.length)}

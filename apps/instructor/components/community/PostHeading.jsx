@@ -1,11 +1,11 @@
 import { describeActivity } from "@rostrum/ui";
 import { useTranslation } from "react-i18next";
-import CardHeading from "../CardHeading";
+import CaptionedBadge from "../CaptionedBadge";
 
 export default function PostHeading({ post }) {
   const { t } = useTranslation("community");
   return (
-    <CardHeading
+    <CaptionedBadge
       label={t(`categories.${post.category}`)}
       caption={describeActivity(post.kind, post.questionCount)}
     />

@@ -4,7 +4,7 @@ import Star from "lucide-react-native/icons/star";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import ToggleLeft from "lucide-react-native/icons/toggle-left";
 import { useTranslation } from "react-i18next";
-import CardHeading from "../CardHeading";
+import CaptionedBadge from "../CaptionedBadge";
 
 const ICONS_BY_TYPE = {
   single: CircleDot,
@@ -17,7 +17,7 @@ const ICONS_BY_TYPE = {
 export default function QuestionHeading({ type, caption }) {
   const { t } = useTranslation("common");
   return (
-    <CardHeading
+    <CaptionedBadge
       icon={ICONS_BY_TYPE[type]}
       label={t(`questionType.${type}`)}
       caption={caption}
