@@ -35,12 +35,13 @@ export default function RunResultsScreen({ route }) {
   const view =
     selectedView ?? (run?.kind === "poll" ? "questions" : "students");
   const isByStudent = view === "students";
+  const isSearching = isByStudent && search.isSearching;
   const canDelete =
     results?.role === "owner" && !results.isReadOnly && run.endedAt !== null;
 
   const listHeader = results && (
     <>
-      {!search.isSearching && <ResultsSummary results={results} />}
+      {!isSearching && <ResultsSummary results={results} />}
       {!run.anonymous && (
         <SegmentedControl
           label={t("results.title")}
@@ -85,7 +86,7 @@ export default function RunResultsScreen({ route }) {
         getItemType={getItemType}
         header={listHeader}
         empty={
-          search.isSearching ? (
+          isSearching ? (
             <NoResults />
           ) : (
             <Text color="muted">{t("results.noStudents")}</Text>

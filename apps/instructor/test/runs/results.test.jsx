@@ -6,7 +6,7 @@ import {
   buildResponse,
   buildRun,
 } from "../../../../dev/jest/runFixtures";
-import { stubServer } from "../../../../dev/jest/screenTest";
+import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
 import { buildQuestionResult, renderRunScreen } from "./renderRunScreen";
 
 const run = buildRun({ endedAt: SERVER_TIME });
@@ -48,6 +48,15 @@ test("a student's row opens their answers", async () => {
   );
 
   expect(await screen.findByText("Incorrect")).toBeOnTheScreen();
+});
+
+test("a student search does not hide the summary of the Questions view", async () => {
+  await renderResults();
+  await fireEvent.changeText(screen.getByLabelText("Search name or ID"), "Ama");
+
+  await pressButton("Questions", "radio");
+
+  expect(screen.queryAllByText("Took part")).toHaveLength(1);
 });
 
 test("an assistant has no delete action", async () => {
