@@ -7,12 +7,16 @@ import { useTranslation } from "react-i18next";
 import { getLatestRounds, getQuestionStatus } from "../../utils/runState";
 import MoreActionsMenu from "../MoreActionsMenu";
 
-/** Ends a live run, opens any unopened question, or shows the results of an opened one. */
+/** Ends a live run, opens any unopened question, or shows the results of a closed one. */
 export default function MonitorMenu({ run, onOpenQuestion, onEnd }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
 
-  const questionItems = getLatestRounds(run.questions).map((question) => {
+  // The results screen would show the key of the open question.
+  const listedQuestions = getLatestRounds(run.questions).filter(
+    (question) => getQuestionStatus(question) !== "open",
+  );
+  const questionItems = listedQuestions.map((question) => {
     const { questionIndex } = question;
     const status = getQuestionStatus(question);
     return {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   ACTIVITY_ID,
   CLASS_ID,
@@ -10,6 +10,7 @@ import {
 } from "../../../../dev/jest/runFixtures";
 import {
   emitEvent,
+  pressButton,
   stubServer,
   testAccount,
 } from "../../../../dev/jest/screenTest";
@@ -48,6 +49,15 @@ test("the monitor marks the key of a closed question", async () => {
   expect(
     screen.getByLabelText("Mitochondrion, Correct, 3 · 75%"),
   ).toBeOnTheScreen();
+});
+
+test("the menu has no link to the open question's results, which show its key", async () => {
+  await renderMonitor();
+
+  await pressButton("More actions");
+
+  await waitFor(() => expect(screen.getAllByText("End quiz")).toHaveLength(2));
+  expect(screen.queryAllByText("Question 1 · Open")).toHaveLength(0);
 });
 
 test("an answer event updates the counter without a request", async () => {
