@@ -7,10 +7,14 @@ import {
 } from "../../utils/community/confirmations";
 import { useLibraryMutation } from "../library/useLibraryMutation";
 
+export function useCreatePost() {
+  return useLibraryMutation(createPost);
+}
+
 /** Both actions ask for confirmation and report their outcome in a toast. */
 export function usePostPublishing({ onWithdrawn } = {}) {
   const { t } = useTranslation("community");
-  const publishMutation = useLibraryMutation(createPost);
+  const publishMutation = useCreatePost();
   const withdrawMutation = useLibraryMutation(deletePost);
 
   async function publishPost({ activityId, category }) {
