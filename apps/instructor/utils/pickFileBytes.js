@@ -1,19 +1,16 @@
+import { assertFileSize } from "./assertFileSize.js";
 import { FileError } from "./FileError.js";
 
-const MAX_FILE_MEGABYTES = 10;
-const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+const DEFAULT_MAX_MEGABYTES = 10;
 
 /** Resolves with `{ name, bytes }`, or `null` when the user cancels. An oversized file is never read. */
-export async function pickFileBytes(files) {
+export async function pickFileBytes(
+  files,
+  maxMegabytes = DEFAULT_MAX_MEGABYTES,
+) {
   const file = await files.pickFile();
   if (!file) return null;
-  if (file.size > MAX_FILE_BYTES) {
-    throw new FileError({
-      code: "file_too_large",
-      message: `File size ${file.size} exceeds ${MAX_FILE_BYTES} bytes.`,
-      details: { maxMegabytes: MAX_FILE_MEGABYTES },
-    });
-  }
+  assertFileSize(file.size, maxMegabytes);
   try {
     return { name: file.name, bytes: await file.readBytes() };
   } catch (error) {

@@ -7,7 +7,10 @@ import { useMutation } from "@tanstack/react-query";
 import sortBy from "lodash/sortBy";
 import { useState } from "react";
 import { pickFileBytes } from "../../utils/pickFileBytes";
-import { parseQuestionFile } from "../../utils/questions/parseQuestionFile";
+import {
+  MAX_QUESTION_FILE_MEGABYTES,
+  parseQuestionFile,
+} from "../../utils/questions/parseQuestionFile";
 import { useLibraryMutation } from "./useLibraryMutation";
 
 async function loadPreview(file) {
@@ -31,7 +34,7 @@ export function useQuestionImport() {
   const [preview, setPreview] = useState(null);
   const pickFileMutation = useMutation({
     async mutationFn() {
-      const file = await pickFileBytes(files);
+      const file = await pickFileBytes(files, MAX_QUESTION_FILE_MEGABYTES);
       if (!file) return;
       setPreview(null);
       setPreview(await loadPreview(file));

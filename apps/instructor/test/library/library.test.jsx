@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   pressButton,
   renderApp,
@@ -117,6 +117,29 @@ test("a public draft is not published before the answer key warning is confirmed
   expect(stubServer.getRequests("publishActivity")).toEqual([]);
 });
 
+test("making a published activity public creates its post", async () => {
+  const activity = await openActivity({
+    state: "published",
+    category: "biology",
+  });
+  stubServer.setResponse("updateActivity", {
+    ...activity,
+    visibility: "public",
+  });
+  stubServer.setResponse("createPost", () => new Promise(() => {}));
+  await pressButton("Edit activity");
+  await pressButton(/^Public to the community/, "switch");
+
+  await pressButton("Save");
+  await pressButton("Make public");
+
+  await waitFor(() =>
+    expect(stubServer.getRequests("createPost")).toMatchObject([
+      { body: { activityId: activity.id, category: "biology" } },
+    ]),
+  );
+});
+
 test("the shared link opens the activity in the student app", async () => {
   const sharing = { shareText: jest.fn().mockResolvedValue() };
   const activity = await openActivity({ state: "published" }, { sharing });
@@ -136,6 +159,18 @@ test("an assistant gets no editing or community controls", async () => {
       name: /Edit activity|More actions|community/,
     }),
   ).toEqual([]);
+});
+
+test("a question file over 10 MB is refused with the 2 MB limit of question files", async () => {
+  const file = { name: "bank.txt", size: 11 * 1024 * 1024 };
+  await openLibrary({ files: { pickFile: async () => file } });
+
+  await pressButton("Import questions");
+  await pressButton("Choose file");
+
+  expect(await screen.findByText(/^This file is over/)).toHaveTextContent(
+    /over 2 MB/,
+  );
 });
 
 test("the import preview merges the parser's and the server's rejections in line order", async () => {

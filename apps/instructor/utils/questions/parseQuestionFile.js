@@ -1,3 +1,4 @@
+import { assertFileSize } from "../assertFileSize.js";
 import { decodeUtf8 } from "../decodeUtf8.js";
 import { FileError } from "../FileError.js";
 import {
@@ -9,21 +10,14 @@ import { parseGift } from "./parseGift.js";
 import { parseQuestionCsv } from "./parseQuestionCsv.js";
 
 // The server's request limit. It also bounds the time that parsing blocks the UI.
-const MAX_FILE_MEGABYTES = 2;
-const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_QUESTION_FILE_MEGABYTES = 2;
 
 const AIKEN_ANSWER_PATTERN = /^[ \t]*answer\s*:\s*[a-z]\b/im;
 // An answer block: a line that ends in "}", or "{" followed by an answer marker.
 const GIFT_ANSWER_PATTERN = /\}[^\S\n]*$|\{[=~#]/m;
 
 function readText(bytes) {
-  if (bytes.length > MAX_FILE_BYTES) {
-    throw new FileError({
-      code: "file_too_large",
-      message: `Question file size ${bytes.length} exceeds ${MAX_FILE_BYTES} bytes.`,
-      details: { maxMegabytes: MAX_FILE_MEGABYTES },
-    });
-  }
+  assertFileSize(bytes.length, MAX_QUESTION_FILE_MEGABYTES);
   const text = decodeUtf8(bytes);
   if (text.includes("\0")) {
     throw new FileError({
