@@ -7,12 +7,12 @@ const ROSTER_TEXT = "student_id,name,grade\nS1,Elif Yılmaz,91";
 
 async function chooseFile(
   text,
-  { size = text.length, missingStudents = [] } = {},
+  { size = text.length, missingStudents = [], rejectedRows = [] } = {},
 ) {
   const respondWithPreview = ({ body }) => ({
     validRows: body.rows,
     duplicateRows: [],
-    rejectedRows: [],
+    rejectedRows,
     contactUpdates: [],
     missingStudents,
   });
@@ -71,6 +71,29 @@ test("removeMissing is off by default", async () => {
   await screen.findByText("1 student imported");
   expect(stubServer.getRequests("commitRoster")[0].body.removeMissing).toBe(
     false,
+  );
+});
+
+test("returning from See all keeps the selected group", async () => {
+  await chooseFile("ID,Name\n1,Ada\n2,Bao\n3,Cem\n4,Dev", {
+    rejectedRows: [
+      {
+        lineNumber: 6,
+        externalId: "5",
+        name: null,
+        email: null,
+        username: null,
+        reason: "missing_name",
+      },
+    ],
+  });
+  await pressButton(/Ready$/, "radio");
+  await pressButton("See all 4");
+
+  await pressButton("Back");
+
+  expect(await screen.findByRole("radio", { checked: true })).toHaveTextContent(
+    /Ready$/,
   );
 });
 

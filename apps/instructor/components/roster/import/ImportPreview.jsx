@@ -24,6 +24,7 @@ export default function ImportPreview({
 }) {
   const { t } = useTranslation("roster");
   const [removeMissing, setRemoveMissing] = useState(false);
+  const [selectedGroup, setSelectedGroup] = useState(null);
   const [expandedGroup, setExpandedGroup] = useState(null);
   const query = useRosterPreview(classId, rosterFile);
   const { name, skippedRows, isHeaderDetected } = rosterFile;
@@ -79,6 +80,8 @@ export default function ImportPreview({
         {hasPreview && (
           <PreviewSummary
             preview={query.data}
+            selectedGroup={selectedGroup}
+            onSelectGroup={setSelectedGroup}
             removeMissing={removeMissing}
             onRemoveMissingChange={setRemoveMissing}
             onShowAll={setExpandedGroup}

@@ -1,25 +1,25 @@
 import { ListGroup, Notice, SwitchRow } from "@rostrum/ui";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { getInitialImportGroup } from "../../../utils/getInitialImportGroup";
 import ImportTiles from "../../ImportTiles";
 import PreviewGroup from "./PreviewGroup";
 
-/** What committing the import will do. */
+/** What committing the import will do. `selectedGroup` is `null` until the user selects a tile. */
 export default function PreviewSummary({
   preview,
+  selectedGroup,
+  onSelectGroup,
   removeMissing,
   onRemoveMissingChange,
   onShowAll,
 }) {
   const { t } = useTranslation("roster");
-  const [chosenGroup, setChosenGroup] = useState(null);
   const { rejectedRows, contactUpdates, missingStudents } = preview;
-  const group = chosenGroup ?? getInitialImportGroup(preview);
+  const group = selectedGroup ?? getInitialImportGroup(preview);
 
   return (
     <>
-      <ImportTiles preview={preview} value={group} onChange={setChosenGroup} />
+      <ImportTiles preview={preview} value={group} onChange={onSelectGroup} />
       <PreviewGroup group={group} rows={preview[group]} onShowAll={onShowAll} />
       {rejectedRows.some((row) => row.reason === "scientific_notation_id") && (
         <Notice
