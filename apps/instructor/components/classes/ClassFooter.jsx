@@ -6,24 +6,22 @@ import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
 import { useUnarchiveClass } from "../../hooks/classes/useClassActions";
 
-/** The class screen's main action. */
+/** The class screen's main action. Only the owner has one in an archived class. */
 export default function ClassFooter({ classRecord }) {
   const { t } = useTranslation("classes");
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const unarchiveMutation = useUnarchiveClass(classRecord);
-  const { id, archived, role, liveSession } = classRecord;
+  const { id, archived, liveSession } = classRecord;
 
   if (archived) {
     return (
-      role === "owner" && (
-        <Button
-          icon={ArchiveRestore}
-          label={t("restore.action")}
-          isLoading={unarchiveMutation.isPending}
-          onPress={unarchiveMutation.runAction}
-        />
-      )
+      <Button
+        icon={ArchiveRestore}
+        label={t("restore.action")}
+        isLoading={unarchiveMutation.isPending}
+        onPress={unarchiveMutation.runAction}
+      />
     );
   }
   if (liveSession) {

@@ -26,6 +26,7 @@ export default function ClassScreen({ route }) {
   }
 
   const classRecord = query.data;
+  const hasMainAction = !classRecord.archived || classRecord.role === "owner";
   return (
     <Screen
       header={
@@ -41,7 +42,7 @@ export default function ClassScreen({ route }) {
       offlineMessage={
         classRecord.archived ? undefined : t("common:liveNeedsConnection")
       }
-      footer={<ClassFooter classRecord={classRecord} />}
+      footer={hasMainAction && <ClassFooter classRecord={classRecord} />}
     >
       <ClassContent classRecord={classRecord} />
     </Screen>

@@ -81,7 +81,9 @@ export default function SessionResultsScreen({ navigation, route }) {
         />
       }
       footer={
-        <ExportPdfButton classId={session.classId} sessionId={sessionId} />
+        session.state === "ended" && (
+          <ExportPdfButton classId={session.classId} sessionId={sessionId} />
+        )
       }
     >
       <AttendanceList
