@@ -35,6 +35,7 @@ export default function StudentForm({ classId, student }) {
   const navigation = useNavigation();
   const externalIdInputRef = useRef(null);
   const emailInputRef = useRef(null);
+  const usernameInputRef = useRef(null);
   const { data: classRecord } = useClass(classId);
   const { mutateAsync: saveStudent } = useSaveStudent(classId, student?.id);
 
@@ -97,9 +98,12 @@ export default function StudentForm({ classId, student }) {
         name="email"
         label={t("editor.email")}
         autoComplete="off"
-        enterKeyHint="done"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => usernameInputRef.current.focus()}
       />
       <TextField
+        ref={usernameInputRef}
         name="username"
         label={t("editor.username")}
         hint={t("editor.usernameHint")}

@@ -13,6 +13,7 @@ import {
   TextField,
   useForm,
 } from "@rostrum/ui";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { useProfile } from "../../hooks/community/useProfiles";
@@ -25,6 +26,8 @@ const validationSchema = object({
 
 export default function ProfileEditorScreen({ navigation }) {
   const { t } = useTranslation("community");
+  const institutionInputRef = useRef(null);
+  const bioInputRef = useRef(null);
   const query = useProfile(useSignedInAccount().id);
   const updateMutation = useUpdateAccount();
   const profile = query.data;
@@ -51,16 +54,22 @@ export default function ProfileEditorScreen({ navigation }) {
         label={t("profile.name")}
         autoComplete="name"
         autoCapitalize="words"
-        enterKeyHint="done"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => institutionInputRef.current.focus()}
       />
       <TextField
+        ref={institutionInputRef}
         name="institution"
         label={t("profile.institution")}
         autoComplete="organization"
         autoCapitalize="words"
-        enterKeyHint="done"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => bioInputRef.current.focus()}
       />
       <TextField
+        ref={bioInputRef}
         name="bio"
         label={t("profile.bio")}
         placeholder={t("profile.bioPlaceholder")}
