@@ -36,7 +36,7 @@ export default function ReportsScreen({ navigation }) {
     });
     if (!isConfirmed) return;
     deleteMutation.mutate(fileKey, {
-      onSuccess: () => showToast(t("delete.success")),
+      onSuccess: () => showToast(t("delete.done")),
       onError: showErrorToast,
     });
   }
