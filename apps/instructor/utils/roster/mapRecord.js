@@ -1,13 +1,15 @@
 // The request schema's limit. A cell cut to this length is still rejected as too long.
 const MAX_CELL_LENGTH = 1000;
-// "2,604,117" or "2604117.0". Groups separated by periods or spaces stay, since some institutions write IDs so.
-const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/;
+// "2,604,117", "2604117.0", or groups separated by the no-break spaces of a French spreadsheet.
+// Groups separated by periods or plain spaces are kept, because some institutions write IDs that way.
+const FORMATTED_INTEGER_PATTERN =
+  /^(\d+|\d{1,3}([,\u00a0\u202f]\d{3})+)(\.00?)?$/;
 
 /** Removes Brightspace's leading `#`, the `="0041"` wrapper that protects leading zeros, and number formatting. */
 function unwrapIdentifier(cell = "") {
   const identifier = cell.replace(/^="(.*)"$/, "$1").replace(/^#/, "");
   return FORMATTED_INTEGER_PATTERN.test(identifier)
-    ? identifier.replace(/,|\..*/g, "")
+    ? identifier.replace(/[,\s]|\..*/g, "")
     : identifier;
 }
 
