@@ -67,5 +67,6 @@ export { closeDialog, confirmAction } from "./stores/dialogStore";
 export * from "./utils/format";
 export { getErrorMessage } from "./utils/getErrorMessage";
 export { hasQueryContent } from "./utils/hasQueryContent";
+export { resolveTimeZone } from "./utils/resolveTimeZone";
 export * from "./utils/toasts";
 export * from "./utils/validation";

@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import memoize from "lodash/memoize";
 import { MS_PER_MINUTE } from "../constants/time";
+import { resolveTimeZone } from "./resolveTimeZone";
 
 const MISSING_VALUE = "–";
 const MINUTES_PER_HOUR = 60;
@@ -28,7 +29,7 @@ const getDateFormat = memoize(
   (style, timeZone) =>
     new Intl.DateTimeFormat(undefined, {
       ...DATE_STYLES[style],
-      ...(timeZone && { timeZone }),
+      timeZone: resolveTimeZone(timeZone),
     }),
   (style, timeZone) => `${style} ${timeZone}`,
 );
