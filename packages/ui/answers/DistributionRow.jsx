@@ -39,6 +39,7 @@ export default function DistributionRow({ row, totals, isKeyVisible }) {
       accessible
       role="group"
       aria-label={summary.filter(Boolean).join(", ")}
+      align="flex-start"
       gap="md"
     >
       {row.choiceIndex !== undefined && (
@@ -49,15 +50,9 @@ export default function DistributionRow({ row, totals, isKeyVisible }) {
       )}
       <View style={styles.column}>
         <Row align="flex-end">
-          <Row isWrapping style={styles.labels}>
-            <Text variant="strong" style={styles.label}>
-              {row.label}
-            </Text>
-            {isCorrect && (
-              <Badge tone="success" icon={Check} label={t("correct")} />
-            )}
-            {row.isOwn && <Badge label={t("ownAnswer")} />}
-          </Row>
+          <Text variant="strong" style={styles.label}>
+            {row.label}
+          </Text>
           {!isComparison && <Text variant="caption">{shares[0]}</Text>}
         </Row>
         <Row gap="md" align="flex-start">
@@ -73,6 +68,14 @@ export default function DistributionRow({ row, totals, isKeyVisible }) {
             </View>
           ))}
         </Row>
+        {(isCorrect || row.isOwn) && (
+          <Row isWrapping>
+            {isCorrect && (
+              <Badge tone="success" icon={Check} label={t("correct")} />
+            )}
+            {row.isOwn && <Badge label={t("ownAnswer")} />}
+          </Row>
+        )}
       </View>
     </Row>
   );
@@ -80,6 +83,5 @@ export default function DistributionRow({ row, totals, isKeyVisible }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: theme.spacing.xs },
-  labels: { flex: 1, rowGap: theme.spacing.xs },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
 });
