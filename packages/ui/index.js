@@ -44,7 +44,7 @@ export { default as StackHeader } from "./components/StackHeader";
 export { default as StatRow } from "./components/StatRow";
 export { default as StatusBadge } from "./components/StatusBadge";
 export { default as SwitchRow } from "./components/SwitchRow";
-export { default as TabBar } from "./components/TabBar";
+export { default as TabBar, TAB_ROLE } from "./components/TabBar";
 export { default as Text } from "./components/Text";
 export { default as TextButton } from "./components/TextButton";
 export { default as TextField } from "./components/TextField";

@@ -1,4 +1,5 @@
 import App from "@rostrum/instructor/App";
+import { TAB_ROLE } from "@rostrum/ui";
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   renderApp,
@@ -27,7 +28,7 @@ test("valid credentials open the Classes tab", async () => {
 
   await submitSignIn();
 
-  expect(await screen.findByRole("tab", { name: "Classes" })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: "Classes" })).toBeSelected();
 });
 
 test("invalid credentials show an inline error", async () => {

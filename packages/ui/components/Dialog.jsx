@@ -49,6 +49,8 @@ export default function Dialog({
           role="alertdialog"
           aria-modal
           aria-label={title}
+          // A flattened view is not its children's native parent, so the escape gesture would miss it.
+          collapsable={false}
           onAccessibilityEscape={handleCancel}
           style={styles.dialog}
         >

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { theme } from "../constants/theme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -6,6 +6,9 @@ import Touchable from "./Touchable";
 
 const CENTER_DIAMETER = 74;
 const CENTER_RISE = 24;
+
+// iOS has no accessibility trait for role "tab", so VoiceOver would not announce a control.
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /**
  * The `tabBar` of a bottom tab navigator; each route's options give its `title` and `tabBarIcon` (a lucide icon).
@@ -31,9 +34,11 @@ export default function TabBar({
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={title}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={title}
         onPress={() => navigation.navigate(route.name)}
         style={styles.tab}
       >
@@ -67,6 +72,8 @@ export default function TabBar({
       <View style={styles.centerRing}>
         <Touchable
           aria-label={centerButton.accessibilityLabel ?? centerButton.label}
+          accessibilityShowsLargeContentViewer
+          accessibilityLargeContentTitle={centerButton.label}
           onPress={() => centerButton.onPress()}
           style={styles.centerButton}
         >

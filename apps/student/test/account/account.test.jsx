@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getAccountStorageKey } from "@rostrum/api";
+import { TAB_ROLE } from "@rostrum/ui";
 import {
   fireEvent,
   screen,
@@ -22,7 +23,7 @@ async function fillField(label, text) {
 
 async function openSetting(name) {
   await renderApp(App);
-  await fireEvent.press(await screen.findByRole("tab", { name: "Account" }));
+  await pressButton("Account", TAB_ROLE);
   await pressButton(name);
 }
 

@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@rostrum/ui";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { AppState, Linking, Platform } from "react-native";
@@ -99,7 +100,7 @@ test("leaving the tab unmounts the camera", async () => {
   await openScanner();
   await screen.findByTestId("camera");
 
-  await fireEvent.press(screen.getByRole("tab", { name: "Classes" }));
+  await pressButton("Classes", TAB_ROLE);
 
   expect(
     screen.queryByTestId("camera", { includeHiddenElements: true }),
