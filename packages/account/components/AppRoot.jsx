@@ -8,7 +8,7 @@ import { ErrorBoundary, fontAssets, OverlayHost, theme } from "@rostrum/ui";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
@@ -32,7 +32,9 @@ export default function AppRoot({ services, children }) {
   const credentials = useAuthStore((state) => state.credentials);
   const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
 
-  useEffect(() => {
+  // Configuring NetInfo removes its listeners, so it must precede the children's effects. They mount in the
+  // same commit when Android recreates the activity.
+  useLayoutEffect(() => {
     setServerUrl(services.serverUrl);
     monitorConnectivity(services.serverUrl);
     restoreCredentials(services.secureStorage);

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
 import { getAccountStorageKey } from "@rostrum/api";
 import { TAB_ROLE } from "@rostrum/ui";
 import {
@@ -146,4 +147,18 @@ test("a reset code is verified without its whitespace", async () => {
     email: testAccount.email,
     code: "048291",
   });
+});
+
+test("a remounted app configures NetInfo before it adds a listener", async () => {
+  await renderApp(App);
+  await screen.findByText("My classes");
+  await screen.unmount();
+  NetInfo.configure.mockClear();
+  NetInfo.addEventListener.mockClear();
+
+  await renderApp(App);
+
+  expect(NetInfo.configure.mock.invocationCallOrder[0]).toBeLessThan(
+    NetInfo.addEventListener.mock.invocationCallOrder[0],
+  );
 });
