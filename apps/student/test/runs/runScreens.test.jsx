@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import {
   ACTIVITY_ID,
@@ -15,31 +15,20 @@ import {
 } from "../../../../dev/jest/runFixtures";
 import {
   emitEvent,
+  pressButton,
   renderApp,
   stubServer,
 } from "../../../../dev/jest/screenTest";
 import App from "../../App";
+import { buildEnrollment } from "../buildEnrollment";
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   getLinkingURL: jest.fn(() => null),
 }));
 
-const enrollment = {
-  classId: CLASS_ID,
-  className: "Biology 101",
-  term: null,
-  timeZone: "UTC",
-  instructorName: "Ada Okafor",
-  archived: false,
-  status: "enrolled",
-  initials: "AD",
-  canUndoLink: false,
-  attendedCount: 0,
-  recordCount: 0,
-  attendanceRate: null,
-  liveSession: null,
-};
+const OTHER_RUN_ID = "00000000-0000-4000-8000-0000000000d2";
+const OTHER_PROMPT = "Which organelle makes proteins?";
 
 function setOpenRuns(runs) {
   stubServer.setResponse("listOpenRuns", {
@@ -60,12 +49,39 @@ async function renderOpenQuestion(stateOverrides) {
 }
 
 async function submitChoice() {
-  await fireEvent.press(screen.getByRole("radio", { name: /Mitochondrion/ }));
-  await fireEvent.press(screen.getByRole("button", { name: "Submit answer" }));
+  await pressButton(/Mitochondrion/, "radio");
+  await pressButton("Submit answer");
+}
+
+/** Makes the app start from a link to the activity of `run`. */
+function setInitialLink(run) {
+  Linking.getLinkingURL.mockReturnValueOnce(
+    `rostrum-student://activities/${ACTIVITY_ID}`,
+  );
+  stubServer.setResponse("getActivityLink", {
+    classId: CLASS_ID,
+    runId: RUN_ID,
+  });
+  stubServer.setResponse("getCurrentQuestion", buildStudentState({ run }));
+}
+
+async function openQuestionOfOtherRun() {
+  const run = buildRun({ id: OTHER_RUN_ID });
+  const question = buildQuestion({ questionIndex: 1, prompt: OTHER_PROMPT });
+  stubServer.setResponse(
+    "getCurrentQuestion",
+    buildStudentState({ run, question }),
+  );
+  await emitEvent(CLASS_ID, "question:open", {
+    ...buildRunEvent(run.stateVersion, question),
+    runId: OTHER_RUN_ID,
+    run,
+  });
+  await screen.findByText(OTHER_PROMPT);
 }
 
 beforeEach(() => {
-  stubServer.setResponse("listEnrollments", { items: [enrollment] });
+  stubServer.setResponse("listEnrollments", { items: [buildEnrollment()] });
   setOpenRuns([]);
 });
 
@@ -161,14 +177,7 @@ test("question:reveal marks a wrong answer from the event alone", async () => {
 
 test("a link to an ended activity opens the student's score", async () => {
   const run = buildRun({ endedAt: SERVER_TIME });
-  Linking.getLinkingURL.mockReturnValueOnce(
-    `rostrum-student://activities/${ACTIVITY_ID}`,
-  );
-  stubServer.setResponse("getActivityLink", {
-    classId: CLASS_ID,
-    runId: RUN_ID,
-  });
-  stubServer.setResponse("getCurrentQuestion", buildStudentState({ run }));
+  setInitialLink(run);
   stubServer.setResponse("getRunReview", {
     run,
     result: { score: 50, correctCount: 1, scoredCount: 2, excused: false },
@@ -178,4 +187,24 @@ test("a link to an ended activity opens the student's score", async () => {
   await renderApp(App);
 
   expect(await screen.findByText("1 of 2 correct")).toBeOnTheScreen();
+});
+
+test("a question of another live run reuses the open Run screen", async () => {
+  await renderOpenQuestion();
+  await openQuestionOfOtherRun();
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("My classes")).toBeOnTheScreen();
+});
+
+test("a live question keeps the draft answer of a self-paced run", async () => {
+  setInitialLink(buildRun({ pacing: "self_paced" }));
+  await renderApp(App);
+  await pressButton(/Mitochondrion/, "radio");
+  await openQuestionOfOtherRun();
+
+  await pressButton("Back");
+
+  expect(screen.getByRole("radio", { name: /Mitochondrion/ })).toBeChecked();
 });
