@@ -4,6 +4,16 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { getCancellationKey } from "./useCancelEnrollment";
 
+/** Returns whether the student canceled the enrollment. A cancellation counts once, since they can join again. */
+function consumeCancellation(mutationCache, classId) {
+  const cancellation = mutationCache.find({
+    mutationKey: getCancellationKey(classId),
+    predicate: ({ state }) => state.status !== "error",
+  });
+  if (cancellation) mutationCache.remove(cancellation);
+  return Boolean(cancellation);
+}
+
 /** Reports an instructor's approval, refusal or removal by comparing `enrollments` with their previous value. */
 export function useEnrollmentToasts(enrollments) {
   const { t } = useTranslation("classes");
@@ -18,12 +28,9 @@ export function useEnrollmentToasts(enrollments) {
       status,
     } of previousEnrollmentsRef.current) {
       const enrollment = enrollments.find((item) => item.classId === classId);
-      const isCanceledByStudent = Boolean(
-        mutationCache.find({ mutationKey: getCancellationKey(classId) }),
-      );
       if (status === "pending" && enrollment?.status === "enrolled") {
         showToast(t("joined.enrolled", { className }));
-      } else if (!enrollment && !isCanceledByStudent) {
+      } else if (!enrollment && !consumeCancellation(mutationCache, classId)) {
         showToast(t(`ended.${status}`, { className }), { tone: "info" });
       }
     }

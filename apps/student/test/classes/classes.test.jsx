@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { CLASS_ID } from "../../../../dev/jest/runFixtures";
 import {
   emitEvent,
   pressButton,
@@ -7,28 +8,11 @@ import {
   stubServer,
 } from "../../../../dev/jest/screenTest";
 import App from "../../App";
-
-const classId = randomUUID();
-
-const enrollment = {
-  classId,
-  className: "Biology 101",
-  term: "Spring 2027",
-  timeZone: "UTC",
-  instructorName: "Ada Okafor",
-  archived: false,
-  status: "enrolled",
-  initials: "A. D.",
-  canUndoLink: true,
-  attendedCount: 0,
-  recordCount: 0,
-  attendanceRate: null,
-  liveSession: null,
-};
+import { buildEnrollment } from "../buildEnrollment";
 
 async function renderEnrollment(overrides, attendanceRecords = []) {
   stubServer.setResponse("listEnrollments", {
-    items: [{ ...enrollment, ...overrides }],
+    items: [buildEnrollment(overrides)],
   });
   stubServer.setResponse("listOwnAttendance", { items: attendanceRecords });
   await renderApp(App);
@@ -111,7 +95,23 @@ test("a removal is reported after enrollment:update", async () => {
   await renderEnrollment();
 
   stubServer.setResponse("listEnrollments", { items: [] });
-  await emitEvent(classId, "enrollment:update", { classId });
+  await emitEvent(CLASS_ID, "enrollment:update", { classId: CLASS_ID });
+
+  expect(
+    await screen.findByText("You're no longer in Biology 101"),
+  ).toBeOnTheScreen();
+});
+
+test("a removal is reported after a failed attempt to leave", async () => {
+  stubServer.setError("undoEnrollmentLink", 409, "link_in_use");
+  await renderEnrollment();
+  await pressButton(/^Biology 101/);
+  await pressButton("Not you?");
+  await pressButton("Leave class");
+  await screen.findByText(/^You've already checked in/);
+  stubServer.setResponse("listEnrollments", { items: [] });
+
+  await emitEvent(CLASS_ID, "enrollment:update", { classId: CLASS_ID });
 
   expect(
     await screen.findByText("You're no longer in Biology 101"),
