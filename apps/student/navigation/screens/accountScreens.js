@@ -1,1 +1,0 @@
-export { settingsScreens as accountScreens } from "@rostrum/account";
