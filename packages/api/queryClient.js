@@ -41,7 +41,7 @@ export function createQueryClient(accountId) {
         networkMode: "offlineFirst",
         retry: shouldRetryQuery,
       },
-      // An offline write fails at once instead of waiting, so the form can say so.
+      // An offline write fails at once instead of waiting, so the form can show the error.
       mutations: { networkMode: "always" },
     },
   });

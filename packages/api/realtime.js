@@ -22,7 +22,7 @@ export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
   let isDisconnected = false;
   let unsubscribeFromNetwork;
 
-  /** After a network handover a dead socket looks connected for up to 45 s; closing it starts a reconnection. */
+  /** After a network handover a half-open socket reports `connected` for up to 45 s; closing it starts a reconnection. */
   function verifyConnection() {
     if (!socket.connected) return;
     const { engine } = socket.io;
@@ -56,7 +56,7 @@ export function createRealtimeClient({ serverUrl, authToken, onInvalidToken }) {
     subscriptions.delete(subscription);
     const { resourceType, resourceId } = subscription;
     const isShared = [...subscriptions].some(
-      (other) => other.resourceId === resourceId,
+      (otherSubscription) => otherSubscription.resourceId === resourceId,
     );
     if (!isShared && socket.connected) {
       socket.emit("unsubscribe", { resourceType, resourceId });

@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from "@rostrum/ui";
 
-// Assumed for a run that is known only from an event, until the screen has fetched them.
+// The per-student fields of a run that is known only from an event, until its state is fetched.
 const DEFAULT_OWN_STATE = {
   timeMultiplier: 1,
   needsCheckIn: false,
@@ -39,9 +39,8 @@ export function mergeFetchedState(cachedState, fetchedState) {
     : state;
 }
 
-/** @returns {"waiting" | "answering" | "submitted" | "time_up" | "revealed"} */
+/** @returns {"answering" | "submitted" | "time_up" | "revealed"} */
 export function getQuestionPhase({ question, response, deadline }, nowMs) {
-  if (question === null) return "waiting";
   if (question.revealedAt !== null) return "revealed";
   if (response !== null) return "submitted";
   return question.closedAt !== null || nowMs > Date.parse(deadline)

@@ -25,7 +25,7 @@ async function cacheQuery(accountId, queryKey, data) {
   );
 }
 
-function readOffline(accountId, queryKey) {
+function readQueryOffline(accountId, queryKey) {
   return fetchWithNewClient(accountId, queryKey, () =>
     Promise.reject(new Error("offline")),
   );
@@ -44,7 +44,7 @@ test("a cached query opens offline after 31 days", async () => {
     .spyOn(Date, "now")
     .mockReturnValue(Date.now() + 31 * MS_PER_DAY);
 
-  const data = await readOffline("first", ["classes"]).finally(() =>
+  const data = await readQueryOffline("first", ["classes"]).finally(() =>
     dateSpy.mockRestore(),
   );
 
@@ -54,7 +54,9 @@ test("a cached query opens offline after 31 days", async () => {
 test("an account cannot read another account's cache", async () => {
   await cacheQuery("first", ["classes"], ["Biology 101"]);
 
-  await expect(readOffline("second", ["classes"])).rejects.toThrow("offline");
+  await expect(readQueryOffline("second", ["classes"])).rejects.toThrow(
+    "offline",
+  );
 });
 
 test("clearAccountStorage removes the account's cache", async () => {

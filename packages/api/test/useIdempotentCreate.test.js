@@ -2,7 +2,7 @@ import { renderHook } from "@testing-library/react-native";
 import { useIdempotentCreate } from "../hooks/useIdempotentCreate";
 
 /** Sends the same input twice and resolves with the two IDs. */
-async function sendTwice(sendRequest) {
+async function sendInputTwice(sendRequest) {
   const { result } = await renderHook(() => useIdempotentCreate(sendRequest));
   await Promise.allSettled([result.current("input")]);
   await result.current("input");
@@ -10,7 +10,7 @@ async function sendTwice(sendRequest) {
 }
 
 test("a retry after a failure reuses the ID", async () => {
-  const [firstId, secondId] = await sendTwice(
+  const [firstId, secondId] = await sendInputTwice(
     jest.fn().mockRejectedValueOnce(new Error("Network error.")),
   );
 
@@ -18,7 +18,7 @@ test("a retry after a failure reuses the ID", async () => {
 });
 
 test("a create after a success gets a new ID", async () => {
-  const [firstId, secondId] = await sendTwice(jest.fn());
+  const [firstId, secondId] = await sendInputTwice(jest.fn());
 
   expect(secondId).not.toBe(firstId);
 });

@@ -37,7 +37,7 @@ export default function QuestionHeading({ question, questionCount, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  // As tall as a `CountdownRing`, so that the prompt stays in place when the ring goes.
+  // As tall as a `CountdownRing`, so that the prompt does not shift when the ring unmounts.
   withTrailing: { minHeight: 60, marginBottom: -theme.spacing.xs },
   position: { flex: 1 },
 });

@@ -15,7 +15,7 @@ function LabeledText({ label, text }) {
   );
 }
 
-/** One student's answer to `question`, with the key when the answer missed it. */
+/** One student's answer to `question`, with the key unless `response.isCorrect`. */
 export default function ResponseCard({
   question,
   response,

@@ -24,10 +24,10 @@ function getRatingRows({ distributions, ownResponse }) {
 }
 
 function getTextRows({ distributions, ownResponse }) {
-  const newestFirst = [...distributions]
+  const textAnswersNewestFirst = [...distributions]
     .reverse()
     .flatMap(({ textAnswers }) => textAnswers);
-  const rows = uniqBy(newestFirst, "normalizedAnswer").map(
+  const rows = uniqBy(textAnswersNewestFirst, "normalizedAnswer").map(
     ({ text, normalizedAnswer, isCorrect }) => ({
       key: `text:${normalizedAnswer}`,
       label: text,
@@ -41,7 +41,7 @@ function getTextRows({ distributions, ownResponse }) {
       isOwn: ownResponse?.normalizedAnswer === normalizedAnswer,
     }),
   );
-  // The server sends only the commonest answers.
+  // The server sends only the most frequent answers.
   const otherCounts = distributions.map(
     ({ answeredCount, textAnswers }) =>
       answeredCount - sumBy(textAnswers, "count"),

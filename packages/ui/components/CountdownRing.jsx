@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 import { theme } from "../constants/theme";
+import { MS_PER_SECOND } from "../constants/time";
 import Text from "./Text";
 
 const DIAMETER = 60;
@@ -21,7 +22,7 @@ const circleProps = {
 
 export default function CountdownRing({ remainingMs, durationMs }) {
   const { t } = useTranslation("common");
-  const seconds = Math.ceil(remainingMs / 1000);
+  const seconds = Math.ceil(remainingMs / MS_PER_SECOND);
   const colorName = seconds <= WARNING_SECONDS ? "danger" : "brand";
 
   return (

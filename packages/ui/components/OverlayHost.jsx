@@ -15,7 +15,10 @@ function renderToast({ text1, isVisible, hide, props: { tone, action } }) {
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.toastFrame, !(action && isVisible) && styles.passive]}
+      style={[
+        styles.toastFrame,
+        !(action && isVisible) && styles.nonInteractive,
+      ]}
     >
       <Notice
         message={text1}
@@ -37,7 +40,7 @@ function renderToast({ text1, isVisible, hide, props: { tone, action } }) {
 // Before the first toast, the library mounts a hidden but focusable toast of type "success".
 const toastConfig = { notice: renderToast, success: () => null };
 
-/** Draws dialogs and toasts above `children`. A dialog is a plain view, so it never competes with a native modal. */
+/** Draws dialogs and toasts above `children`. A dialog is a plain view, because iOS cannot present two modals at once. */
 export default function OverlayHost({ children }) {
   const dialog = useDialogStore((state) => state.dialog);
   const insets = useSafeAreaInsets();
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   toastFrame: { alignSelf: "stretch", marginHorizontal: theme.spacing.sm },
   // A toast without an action lets touches reach the controls under it.
-  passive: { pointerEvents: "none" },
+  nonInteractive: { pointerEvents: "none" },
   toast: {
     borderWidth: theme.borderWidth.thin,
     boxShadow: `0 4px 16px ${theme.colors.shadow}`,

@@ -10,10 +10,10 @@ import Text from "./Text";
 const MODAL_DISMISSAL_MS = 100;
 
 // iOS cannot present two modals, so opening a sheet closes the open one first.
-const closersByOpenSheet = new Map();
+const closeFunctionsBySheet = new Map();
 
 /**
- * A bottom sheet. `ref.current` has `open()` and `close()`, which resolves after the sheet is gone.
+ * A bottom sheet. `ref.current` has `open()` and `close()`, which resolves after its modal is dismissed.
  * A sheet covers toasts and dialogs: await `close()` before showing either.
  * `children` mount on each open. Use `titleVariant="subtitle"` for a title that a user typed.
  */
@@ -30,7 +30,7 @@ export default function Sheet({
   const closeResolversRef = useRef([]);
 
   const close = useCallback(async () => {
-    if (!closersByOpenSheet.has(actionSheetRef)) return;
+    if (!closeFunctionsBySheet.has(actionSheetRef)) return;
     await new Promise((resolve) => {
       closeResolversRef.current.push(resolve);
       actionSheetRef.current.hide();
@@ -42,16 +42,16 @@ export default function Sheet({
     async open() {
       Keyboard.dismiss();
       await Promise.all(
-        [...closersByOpenSheet.values()].map((closeSheet) => closeSheet()),
+        [...closeFunctionsBySheet.values()].map((closeSheet) => closeSheet()),
       );
       if (!actionSheetRef.current) return;
-      closersByOpenSheet.set(actionSheetRef, close);
+      closeFunctionsBySheet.set(actionSheetRef, close);
       actionSheetRef.current.show();
     },
   }));
 
   const markClosed = useCallback(() => {
-    closersByOpenSheet.delete(actionSheetRef);
+    closeFunctionsBySheet.delete(actionSheetRef);
     closeResolversRef.current
       .splice(0)
       .forEach((resolve) => setTimeout(resolve, MODAL_DISMISSAL_MS));

@@ -28,7 +28,7 @@ export default function VirtualList({ data, ...listProps }) {
       <FlashList
         data={data}
         CellRendererComponent={Cell}
-        // The default keeps the old first item in place, which hides an item added above it.
+        // The default anchors the previous first item, which hides an item added above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -19,7 +19,7 @@ import ZoomControl from "./ZoomControl";
 
 const CONTENT_WIDTH = 280;
 
-/** The camera keeps scanning under a refusal, so the next valid code needs no tap. */
+/** Scanning continues while an error is shown, so the next valid code needs no tap. */
 export default function QrScanner({ onResult, onCameraError }) {
   const { t } = useTranslation("checkIn");
   const navigation = useNavigation();

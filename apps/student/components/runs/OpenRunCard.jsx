@@ -19,7 +19,7 @@ export default function OpenRunCard({ run }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
   const isLive = run.pacing === "live";
-  const isPending = hasUnstartedQuestion(run);
+  const isUnfinished = hasUnstartedQuestion(run);
 
   return (
     <Card
@@ -28,7 +28,7 @@ export default function OpenRunCard({ run }) {
     >
       <Row justify="space-between">
         {isLive && <Badge tone="success" icon={Radio} label={t("list.live")} />}
-        {isPending && (
+        {isUnfinished && (
           <Badge
             icon={Pencil}
             label={
@@ -36,7 +36,7 @@ export default function OpenRunCard({ run }) {
             }
           />
         )}
-        {!isLive && !isPending && (
+        {!isLive && !isUnfinished && (
           <Badge tone="success" icon={Check} label={t("list.finished")} />
         )}
         <Icon icon={ChevronRight} />

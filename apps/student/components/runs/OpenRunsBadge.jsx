@@ -12,8 +12,8 @@ export default function OpenRunsBadge({ classId }) {
   useRefetchOnFocus(query);
   const runs = query.data?.items.filter((run) => run.classId === classId) ?? [];
   const liveRun = runs.find((run) => run.pacing === "live");
-  const pendingRuns = runs.filter(hasUnstartedQuestion);
-  if (!liveRun && pendingRuns.length === 0) return null;
+  const unfinishedRuns = runs.filter(hasUnstartedQuestion);
+  if (!liveRun && unfinishedRuns.length === 0) return null;
 
   return (
     <Row isWrapping>
@@ -24,7 +24,7 @@ export default function OpenRunsBadge({ classId }) {
           label={t(`badge.live.${liveRun.kind}`)}
         />
       )}
-      {Object.entries(countBy(pendingRuns, "kind")).map(([kind, count]) => (
+      {Object.entries(countBy(unfinishedRuns, "kind")).map(([kind, count]) => (
         <Badge
           key={kind}
           icon={Pencil}

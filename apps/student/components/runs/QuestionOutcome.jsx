@@ -34,7 +34,7 @@ function NextStep({ state }) {
   );
 }
 
-/** What a student sees once a question no longer takes their answer. */
+/** Renders a question whose `phase` is "submitted", "time_up" or "revealed". */
 export default function QuestionOutcome({ state, phase }) {
   const { t } = useTranslation("runs");
   const { question, response } = state;

@@ -4,7 +4,7 @@ import { Screen, ScrollContent, StackHeader } from "@rostrum/ui";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
-/** The screen around an open run: keeps the phone awake and says when it has no connection. */
+/** The layout of an open run, with keep-awake and the connection banner. */
 export default function RunFrame({ run, footer, children }) {
   const { t } = useTranslation("runs");
   const { useKeepAwake } = useServices();

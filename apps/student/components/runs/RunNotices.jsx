@@ -3,7 +3,7 @@ import { Notice } from "@rostrum/ui";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
 import { useTranslation } from "react-i18next";
 
-/** What a student should know before answering. */
+/** The check-in requirement and anonymity notices of a run. */
 export default function RunNotices({ state }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();

@@ -40,7 +40,7 @@ async function requestOutcome(body) {
 
 /**
  * Returns `submitCheckIn({ qrPayload } | { fallbackCode })`, which resolves with the params of `CheckInResult`
- * when the student has nothing more to do, and otherwise rejects with an `ApiError`.
+ * when a record or a pending check-in exists, and otherwise rejects with an `ApiError`.
  */
 export function useCheckIn() {
   const { haptics, secureStorage } = useServices();

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { useCheckIn } from "./useCheckIn";
 
 const RETRY_DELAY_MS = 3000;
-// Sending the same payload again cannot change these answers.
+// Sending the same payload again cannot change these errors.
 const FINAL_ERROR_CODES = [
   "invalid_qr",
   "qr_expired",
@@ -10,7 +10,7 @@ const FINAL_ERROR_CODES = [
   "session_ended",
 ];
 
-/** Turns the camera's repeated callbacks into one request at a time, and none after `onResult(result)`. */
+/** Sends one request at a time for the camera's repeated callbacks, and none after `onResult(result)`. */
 export function useScanHandler(onResult) {
   const submitCheckIn = useCheckIn();
   const [{ isSubmitting, error }, setState] = useState({
@@ -29,14 +29,14 @@ export function useScanHandler(onResult) {
     setState({ isSubmitting: true, error: null });
     try {
       onResult(await submitCheckIn({ qrPayload }));
-    } catch (refusal) {
-      const isFinal = FINAL_ERROR_CODES.includes(refusal.code);
+    } catch (checkInError) {
+      const isFinal = FINAL_ERROR_CODES.includes(checkInError.code);
       retryTimesRef.current.set(
         qrPayload,
         isFinal ? Infinity : Date.now() + RETRY_DELAY_MS,
       );
       isLockedRef.current = false;
-      setState({ isSubmitting: false, error: refusal });
+      setState({ isSubmitting: false, error: checkInError });
     }
   }
 

@@ -19,7 +19,7 @@ export default function ScanScreen({ navigation }) {
   const { permission, requestPermission, openSettings } = useCameraPermission();
   const [hasCameraError, setHasCameraError] = useState(false);
 
-  const cameraProblems = {
+  const noticesByCameraState = {
     denied: {
       message: t("camera.denied"),
       label: t("camera.allow"),
@@ -36,8 +36,8 @@ export default function ScanScreen({ navigation }) {
       onPress: () => setHasCameraError(false),
     },
   };
-  const cameraProblem =
-    cameraProblems[
+  const cameraNotice =
+    noticesByCameraState[
       permission === "granted" && hasCameraError ? "failed" : permission
     ];
 
@@ -50,20 +50,20 @@ export default function ScanScreen({ navigation }) {
   return (
     <Screen
       header={<HeaderBar title={t("title")} />}
-      background={cameraProblem ? "background" : "camera"}
+      background={cameraNotice ? "background" : "camera"}
       offlineMessage={t("common:liveNeedsConnection")}
     >
-      {isFocused && cameraProblem && (
+      {isFocused && cameraNotice && (
         <ScrollContent>
-          <Notice icon={CameraOff} message={cameraProblem.message} />
+          <Notice icon={CameraOff} message={cameraNotice.message} />
           <CodeForm onResult={handleResult} />
           <TextButton
-            label={cameraProblem.label}
-            onPress={cameraProblem.onPress}
+            label={cameraNotice.label}
+            onPress={cameraNotice.onPress}
           />
         </ScrollContent>
       )}
-      {isFocused && permission && !cameraProblem && (
+      {isFocused && permission && !cameraNotice && (
         <QrScanner
           onResult={handleResult}
           onCameraError={() => setHasCameraError(true)}

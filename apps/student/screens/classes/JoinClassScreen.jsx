@@ -16,12 +16,13 @@ import { object } from "yup";
 import { useJoinClass } from "../../hooks/classes/useEnrollments";
 
 const JOIN_CODE_LENGTH = 6;
+const MAX_EXTERNAL_ID_LENGTH = 254;
 
 const validationSchema = object({
   joinCode: defineCode(JOIN_CODE_LENGTH, () =>
     translate("classes:join.codeInvalid"),
   ),
-  externalId: defineText(254),
+  externalId: defineText(MAX_EXTERNAL_ID_LENGTH),
 });
 
 /** `joinCode` is passed through the class screen's params, so that correcting an ID needs no retyping. */
