@@ -8,7 +8,7 @@ import PostHeading from "./PostHeading";
 
 function IconCount({ label, count, ...iconProps }) {
   return (
-    <Row gap="xs" role="img" aria-label={label}>
+    <Row gap="xs" role="img" aria-label={label} collapsable={false}>
       <Icon size={20} {...iconProps} />
       <Text variant="caption">{formatNumber(count)}</Text>
     </Row>

@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@rostrum/ui";
 import { updateAccount } from "@rostrum/api/resources/account";
 import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeBilling } from "../../../../dev/instructor/fakeBilling";
@@ -34,7 +35,7 @@ async function renderWithBilling(billing = createFakeBilling({})) {
     plan: body.receipt.split(":")[1],
   }));
   await renderApp(App, { services: { billing } });
-  await screen.findByRole("tab", { name: "Classes" });
+  await screen.findByRole(TAB_ROLE, { name: "Classes" });
   return billing;
 }
 

@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@rostrum/ui";
 import App from "@rostrum/instructor/App";
 import {
   pressButton,
@@ -94,6 +95,6 @@ export async function renderAnalyticsTab(serviceOverrides) {
       ...serviceOverrides,
     },
   });
-  await pressButton("Analytics", "tab");
+  await pressButton("Analytics", TAB_ROLE);
   return services;
 }

@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@rostrum/ui";
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   pressButton,
@@ -53,7 +54,7 @@ async function openPost() {
     questions,
   });
   await renderApp(App);
-  await pressButton("Community", "tab");
+  await pressButton("Community", TAB_ROLE);
   await fireEvent.press(await screen.findByText(postSummary.title));
 }
 

@@ -1,3 +1,4 @@
+import { TAB_ROLE } from "@rostrum/ui";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   pressButton,
@@ -20,7 +21,7 @@ async function openLibrary(services) {
   });
   stubServer.setResponse("getQuestion", questionDetail);
   await renderApp(App, { services });
-  await pressButton("Library", "tab");
+  await pressButton("Library", TAB_ROLE);
 }
 
 async function openActivity(overrides, services) {

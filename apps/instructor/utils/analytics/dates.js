@@ -1,4 +1,4 @@
-import { formatDate, MS_PER_DAY } from "@rostrum/ui";
+import { formatDate, MS_PER_DAY, resolveTimeZone } from "@rostrum/ui";
 
 // An ISO date ("2027-01-11") is a calendar day without a time zone.
 
@@ -8,7 +8,7 @@ export function toIsoDate(time, timeZone) {
     year: "numeric",
     month: "2-digit",
     day: "2-digit",
-    ...(timeZone && { timeZone }),
+    timeZone: resolveTimeZone(timeZone),
   })
     .format(new Date(time))
     .split("/");
