@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import countBy from "lodash-es/countBy.js";
 import pg from "pg";
 import { operations } from "../operations/index.js";
 import {
@@ -10,8 +11,15 @@ import {
 } from "../operations/testScenario.js";
 import { createTestApp } from "../support/testApp.js";
 
-async function countQueries(t, app, operation, scenarioOptions) {
-  const scenario = await createTestScenario(app, scenarioOptions);
+// The number of students and of past sessions in the class.
+const ROW_COUNT = 6;
+
+/** Resolves with the number of executions of each SQL text. A total would include unrelated background queries. */
+async function countStatements(t, app, operation) {
+  const scenario = await createTestScenario(app, {
+    studentCount: ROW_COUNT,
+    sessionCount: ROW_COUNT,
+  });
   const request = await prepareTestRequest(app, operation, scenario);
   const { mock } = t.mock.method(pg.Client.prototype, "query");
 
@@ -24,9 +32,11 @@ async function countQueries(t, app, operation, scenarioOptions) {
 
   mock.restore();
   assert.ok(response.statusCode < 300, response.body);
-  // The Socket.IO adapter passes SQL strings, and publishes after the response.
-  return mock.calls.filter((call) => typeof call.arguments[0] !== "string")
-    .length;
+  // The Socket.IO adapter passes SQL strings, one per event.
+  const queries = mock.calls
+    .map((call) => call.arguments[0])
+    .filter((query) => typeof query !== "string");
+  return countBy(queries, "text");
 }
 
 test("query counts", async (t) => {
@@ -36,19 +46,13 @@ test("query counts", async (t) => {
     await t.test(
       `${operation.operationId} issues no query per student or session`,
       async (t) => {
-        const smallCount = await countQueries(t, app, operation, {
-          studentCount: 2,
-          sessionCount: 1,
-        });
+        const countsByText = await countStatements(t, app, operation);
 
-        const largeCount = await countQueries(t, app, operation, {
-          studentCount: 8,
-          sessionCount: 3,
-        });
-
-        assert.ok(
-          largeCount <= smallCount,
-          `${smallCount} queries grew to ${largeCount}`,
+        assert.deepEqual(
+          Object.entries(countsByText).filter(
+            ([, count]) => count >= ROW_COUNT,
+          ),
+          [],
         );
       },
     );
