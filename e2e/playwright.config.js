@@ -1,24 +1,8 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
 import { defineConfig } from "@playwright/test";
+import { launchOptions } from "./support/chromium.js";
 
 // These set their own viewport, so one project runs them.
 const PROJECTOR_TESTS = /projector page/;
-
-function findChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(
-    (directory) =>
-      ["chromium", "chromium-browser"].map((name) =>
-        path.join(directory, name),
-      ),
-  );
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
-  if (!executablePath) {
-    throw new Error("Chromium is not on PATH; set CHROMIUM_PATH.");
-  }
-  return executablePath;
-}
 
 export default defineConfig({
   outputDir: "../test-results",
@@ -36,10 +20,7 @@ export default defineConfig({
     timezoneId: "UTC",
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ["--disable-gpu", "--disable-quic"],
-    },
+    launchOptions,
   },
   projects: [
     { name: "tests", testDir: "tests" },
