@@ -8,7 +8,10 @@ function createProject(platform, testMatch) {
       "react-native-gesture-handler/jestSetup",
       "<rootDir>/dev/jest/mockNativeModules.js",
     ],
-    setupFilesAfterEnv: ["<rootDir>/dev/jest/failOnConsoleError.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/dev/jest/failOnConsoleError.js",
+      "<rootDir>/dev/jest/reduceRenderOverhead.js",
+    ],
     moduleNameMapper: {
       // jest-expo replaces fetch and XMLHttpRequest with stubs, so requests use axios's Node build.
       "^axios$": require.resolve("axios"),

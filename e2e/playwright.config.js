@@ -24,7 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: "tests", testDir: "tests" },
-    { name: "benchmarks", testDir: "benchmarks" },
+    { name: "benchmarks", testDir: "benchmarks", use: { reusesPages: false } },
     { name: "390", testDir: "screenshots" },
     {
       name: "320",

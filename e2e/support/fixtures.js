@@ -1,23 +1,36 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { clearDatabase } from "../../server/test/support/databases.js";
 import { requestJson } from "../../server/test/support/requests.js";
+import { createPage, createPagePool } from "./pagePool.js";
 import { startApiServer, startPreviewServer } from "./servers.js";
 
 // Chromium logs every refused request and failed connection, which tests cause on purpose.
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
+function collectErrors(page, errorMessages) {
+  page.on("pageerror", (error) => errorMessages.push(error.stack));
+  page.on("console", (message) => {
+    if (
+      message.type() === "error" &&
+      !NETWORK_LOG_PATTERN.test(message.text())
+    ) {
+      errorMessages.push(message.text());
+    }
+  });
+}
+
 async function getStoredValues(app, actor) {
-  const values = [{ name: "dev:serverUrl", value: app.listeningOrigin }];
+  const values = { "dev:serverUrl": app.listeningOrigin };
   if (!actor) return values;
   const account = await requestJson(app, actor, "GET /account");
-  return [
+  return {
     ...values,
-    {
-      name: "secure:credentials",
-      value: JSON.stringify({ authToken: actor.authToken, account }),
-    },
-  ];
+    "secure:credentials": JSON.stringify({
+      authToken: actor.authToken,
+      account,
+    }),
+  };
 }
 
 export const test = baseTest.extend({
@@ -35,6 +48,13 @@ export const test = baseTest.extend({
     { scope: "worker" },
   ],
 
+  reusesPages: [true, { option: true }],
+
+  pagePool: [
+    ({ browser }, provide) => provide(createPagePool(browser)),
+    { scope: "worker" },
+  ],
+
   /** The Fastify instance, for the server's test factories. Its database and clock are reset after each test. */
   async app({ servers }, provide) {
     const { app } = servers.api;
@@ -43,47 +63,52 @@ export const test = baseTest.extend({
     app.context.clock.reset();
   },
 
-  /** `openPage(url, contextOptions)` opens a page in its own browser context. A console error fails the test. */
-  async openPage({ browser, app }, provide) {
-    const contexts = [];
+  /** The console errors of the test's pages. Any entry fails the test. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  async errorMessages({}, provide) {
     const errorMessages = [];
-
-    await provide(async (url, contextOptions) => {
-      const context = await browser.newContext({
-        baseURL: app.listeningOrigin,
-        reducedMotion: "reduce",
-        // A page that Playwright serves in airplane mode does not count as a loopback page.
-        permissions: ["local-network-access"],
-        ...contextOptions,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on("pageerror", (error) => errorMessages.push(error.stack));
-      page.on("console", (message) => {
-        if (
-          message.type() === "error" &&
-          !NETWORK_LOG_PATTERN.test(message.text())
-        ) {
-          errorMessages.push(message.text());
-        }
-      });
-      await page.goto(url);
-      return page;
-    });
-
-    await Promise.all(contexts.map((context) => context.close()));
+    await provide(errorMessages);
     expect(errorMessages).toEqual([]);
   },
 
+  /** `openPage(url, contextOptions)` opens a page of the server in a new browser context. */
+  async openPage({ browser, app, errorMessages }, provide) {
+    const pages = [];
+    await provide(async (url, contextOptions) => {
+      const page = await createPage(browser, {
+        baseURL: app.listeningOrigin,
+        ...contextOptions,
+      });
+      pages.push(page);
+      collectErrors(page, errorMessages);
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+
   /** `openApp(appName, actor)` cold-starts "instructor" or "student", signed in when `actor` has an `authToken`. */
-  async openApp({ servers, app, openPage }, provide) {
+  async openApp(
+    { servers, app, pagePool, reusesPages, errorMessages },
+    provide,
+  ) {
+    const pages = [];
     await provide(async (appName, actor) => {
       const origin = servers.previews[appName].listeningOrigin;
-      const localStorage = await getStoredValues(app, actor);
-      return openPage(origin, {
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
-      });
+      const page = await pagePool.acquirePage(
+        origin,
+        await getStoredValues(app, actor),
+      );
+      pages.push(page);
+      collectErrors(page, errorMessages);
+      await page.goto(origin);
+      return page;
     });
+    await Promise.all(
+      pages.map((page) =>
+        reusesPages ? pagePool.releasePage(page) : page.context().close(),
+      ),
+    );
   },
 });
 
