@@ -22,6 +22,7 @@ export default function Button({
   onPress,
   variant = "primary",
   icon,
+  trailingIcon,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel,
@@ -52,6 +53,9 @@ export default function Button({
       >
         {label}
       </Text>
+      {trailingIcon && !isLoading && (
+        <Icon icon={trailingIcon} color={colorNames.content} size={20} />
+      )}
     </Touchable>
   );
 }

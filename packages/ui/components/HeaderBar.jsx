@@ -15,7 +15,13 @@ export default function HeaderBar({
     <PaletteContext value="brand">
       <View style={styles.bar}>
         {leading}
-        <View style={[styles.texts, !leading && styles.textsWithoutLeading]}>
+        <View
+          style={[
+            styles.texts,
+            !leading && styles.textsWithoutLeading,
+            !actions && styles.textsWithoutActions,
+          ]}
+        >
           <Text variant={titleVariant} role="heading" numberOfLines={1}>
             {title}
           </Text>
@@ -40,5 +46,6 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.brand,
   },
   texts: { flex: 1, paddingHorizontal: theme.spacing.xs },
+  textsWithoutActions: { paddingRight: theme.spacing.md },
   textsWithoutLeading: { paddingLeft: theme.spacing.md },
 });

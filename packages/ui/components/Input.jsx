@@ -87,7 +87,9 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
   },
   multiline: {
-    paddingTop: theme.spacing.md,
+    // Centers one line in the minimum height.
+    paddingVertical: theme.spacing.md,
+    lineHeight: theme.typography.body.lineHeight,
     textAlignVertical: "top",
   },
   compact: { maxHeight: 140 },

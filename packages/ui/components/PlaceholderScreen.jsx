@@ -3,11 +3,15 @@ import Screen from "./Screen";
 import ScrollContent from "./ScrollContent";
 
 /** A whole screen for the load states of `query`, for screens whose frame depends on the data. */
-export default function PlaceholderScreen({ query, ...screenProps }) {
+export default function PlaceholderScreen({
+  query,
+  skeleton = "detail",
+  ...screenProps
+}) {
   return (
     <Screen {...screenProps}>
       <ScrollContent>
-        <QueryPlaceholder query={query} skeleton="detail" />
+        <QueryPlaceholder query={query} skeleton={skeleton} />
       </ScrollContent>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import ActionSheet, { ScrollView } from "react-native-actions-sheet";
 import { theme } from "../constants/theme";
 import { PaletteContext } from "../hooks/usePalette";
+import { hideToast } from "../utils/toasts";
 import Text from "./Text";
 
 // The library calls `onClose` before its Modal unmounts, and iOS dismisses a modal asynchronously.
@@ -41,6 +42,7 @@ export default function Sheet({
     close,
     async open() {
       Keyboard.dismiss();
+      hideToast();
       await Promise.all(
         [...closeFunctionsBySheet.values()].map((closeSheet) => closeSheet()),
       );

@@ -6,16 +6,21 @@ import Card from "./Card";
 import Row from "./Row";
 
 const COUNTS_BY_VARIANT = {
-  card: { cardCount: 1, rowCount: 0 },
-  cards: { cardCount: 4, rowCount: 0 },
-  rows: { cardCount: 0, rowCount: 7 },
+  card: { cardCount: 1 },
+  cards: { cardCount: 4 },
+  rows: { rowCount: 7 },
   detail: { cardCount: 1, rowCount: 5 },
+  form: { fieldCount: 4 },
 };
 
-/** `variant` is "card", "cards", "rows" or "detail" (one card above rows). */
+/** `variant` is "card", "cards", "rows", "detail" (one card above rows) or "form". */
 export default function Skeleton({ variant = "cards" }) {
   const { t } = useTranslation("common");
-  const { cardCount, rowCount } = COUNTS_BY_VARIANT[variant];
+  const {
+    cardCount = 0,
+    rowCount = 0,
+    fieldCount = 0,
+  } = COUNTS_BY_VARIANT[variant];
 
   return (
     <View
@@ -34,12 +39,18 @@ export default function Skeleton({ variant = "cards" }) {
       ))}
       {times(rowCount, (index) => (
         <Row key={index} gap="md" style={styles.row}>
-          <View style={styles.avatar} />
           <View style={styles.rowLines}>
             <View style={[styles.line, styles.titleLine]} />
             <View style={[styles.line, styles.shortLine]} />
           </View>
+          <View style={styles.badge} />
         </Row>
+      ))}
+      {times(fieldCount, (index) => (
+        <View key={index} style={styles.field}>
+          <View style={[styles.line, styles.shortLine]} />
+          <View style={styles.input} />
+        </View>
       ))}
     </View>
   );
@@ -49,9 +60,15 @@ const styles = StyleSheet.create({
   container: { gap: theme.spacing.md },
   row: { paddingVertical: theme.spacing.xs },
   rowLines: { flex: 1, gap: theme.spacing.sm },
-  avatar: {
-    width: 38,
-    height: 38,
+  field: { gap: theme.spacing.sm, paddingVertical: theme.spacing.xs },
+  input: {
+    height: theme.sizes.control,
+    borderRadius: theme.radius.input,
+    backgroundColor: theme.colors.divider,
+  },
+  badge: {
+    width: 64,
+    height: 24,
     borderRadius: theme.radius.round,
     backgroundColor: theme.colors.divider,
   },

@@ -7,7 +7,7 @@ import { getErrorMessage } from "../utils/getErrorMessage";
  * `useFormik` with shared failure handling. `onSubmit` receives the values cast by `validationSchema`.
  * When it rejects, the message goes to the field that `fieldsByErrorCode` names, otherwise to
  * `form.status`. A submit during another submit is ignored. New `initialValues`, such as a refetch
- * of cached data, replace the form's values only while the user has changed nothing.
+ * of cached data, replace the form's values only when that discards no change by the user.
  */
 export function useForm({
   onSubmit,
@@ -44,7 +44,7 @@ export function useForm({
   const { initialValues } = formikOptions;
   const { resetForm } = form;
   const shouldReset =
-    !form.dirty &&
+    (!form.dirty || isEqual(initialValues, form.values)) &&
     !form.isSubmitting &&
     !isEqual(initialValues, form.initialValues);
   useEffect(() => {

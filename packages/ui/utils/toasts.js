@@ -18,6 +18,10 @@ export function showToast(message, { tone = "success", action } = {}) {
   });
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorToast(error) {
   showToast(getErrorMessage(error), { tone: "danger" });
 }

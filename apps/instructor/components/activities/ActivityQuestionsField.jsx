@@ -8,6 +8,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { useReturnedQuestions } from "../../hooks/library/useReturnedQuestions";
+import { toFormQuestion } from "../../utils/activities/activityForm";
 import ActivityQuestionRow from "./ActivityQuestionRow";
 
 export default function ActivityQuestionsField() {
@@ -19,8 +20,8 @@ export default function ActivityQuestionsField() {
   useReturnedQuestions((returnedQuestions) => {
     const returnedById = keyBy(returnedQuestions, "id");
     setValue(
-      unionBy(questions, returnedQuestions, "id").map(
-        (question) => returnedById[question.id] ?? question,
+      unionBy(questions, returnedQuestions, "id").map((question) =>
+        toFormQuestion(returnedById[question.id] ?? question),
       ),
     );
   });

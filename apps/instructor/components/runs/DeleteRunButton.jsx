@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { confirmAction, formatDate, IconButton, showToast } from "@rostrum/ui";
+import { confirmAction, IconButton, showToast } from "@rostrum/ui";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { useDeleteRun } from "../../hooks/runs/useRunResults";
+import { useRunStartText } from "../../hooks/runs/useRunStartText";
 
 export default function DeleteRunButton({ run }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
+  const startText = useRunStartText(run);
   const deleteMutation = useDeleteRun(run, () => {
     navigation.goBack();
     showToast(t("results.deleted"));
@@ -17,7 +19,7 @@ export default function DeleteRunButton({ run }) {
       title: t("results.deleteTitle"),
       message: t("results.deleteMessage", {
         title: run.title,
-        time: formatDate(run.startedAt, "dateTime"),
+        time: startText,
       }),
       confirmLabel: t("common:delete"),
       isDestructive: true,

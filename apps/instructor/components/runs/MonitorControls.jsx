@@ -51,7 +51,8 @@ export default function MonitorControls({ run, question, commands, onEnd }) {
         )}
         {nextQuestion ? (
           <Button
-            icon={question ? ArrowRight : Play}
+            icon={!question && Play}
+            trailingIcon={question && ArrowRight}
             label={question ? t("monitor.next") : t("monitor.openFirst")}
             {...getCommandProps("open", nextQuestion)}
           />

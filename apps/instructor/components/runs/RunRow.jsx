@@ -13,18 +13,20 @@ import Clock from "lucide-react-native/icons/clock";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useRunStartText } from "../../hooks/runs/useRunStartText";
 import CaptionedBadge from "../CaptionedBadge";
 
 /** Opens the monitor of an open run, or the results of an ended one. */
 export default function RunRow({ run }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
+  const startText = useRunStartText(run);
   const isOpen = run.endedAt === null;
   const isLive = run.pacing === "live";
   const details = joinDetails(
     isOpen && run.closesAt
       ? t("selfPaced.closes", { time: formatDate(run.closesAt, "dateTime") })
-      : formatDate(run.startedAt, "dateTime"),
+      : startText,
     run.anonymous && t("details.anonymous"),
     run.respondentCount !== null &&
       t("list.respondents", { count: run.respondentCount }),

@@ -12,7 +12,7 @@ export default function ActivityEditorScreen({ route }) {
   );
 
   if (activityId && !query.data) {
-    return <PlaceholderScreen header={header} query={query} />;
+    return <PlaceholderScreen skeleton="form" header={header} query={query} />;
   }
   return (
     <ActivityForm

@@ -18,6 +18,7 @@ export default function ActivityScreen({ route }) {
   if (!hasQueryContent(query)) {
     return (
       <PlaceholderScreen
+        skeleton="cards"
         header={<StackHeader title={t("activity")} />}
         query={query}
       />

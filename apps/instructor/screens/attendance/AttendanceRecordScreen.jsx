@@ -28,7 +28,9 @@ export default function AttendanceRecordScreen({ route }) {
     (query) => !hasQueryContent(query),
   );
   if (emptyQuery) {
-    return <PlaceholderScreen query={emptyQuery} header={header} />;
+    return (
+      <PlaceholderScreen skeleton="form" query={emptyQuery} header={header} />
+    );
   }
   if (record && session.canEdit) {
     return <RecordForm header={header} session={session} record={record} />;

@@ -16,7 +16,9 @@ export default function LiveAttendanceScreen({ route }) {
   );
 
   if (!hasQueryContent(sessionQuery)) {
-    return <PlaceholderScreen query={sessionQuery} header={header} />;
+    return (
+      <PlaceholderScreen skeleton="rows" query={sessionQuery} header={header} />
+    );
   }
 
   return (

@@ -1,5 +1,12 @@
-import { EmptyState, Screen, ScrollContent, StackHeader } from "@rostrum/ui";
+import {
+  EmptyState,
+  hideToast,
+  Screen,
+  ScrollContent,
+  StackHeader,
+} from "@rostrum/ui";
 import CheckCheck from "lucide-react-native/icons/check-check";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import RefusedEditCard from "../../components/attendance/RefusedEditCard";
 import { useEditQueueStore } from "../../stores/editQueueStore";
@@ -9,6 +16,9 @@ export default function RefusedEditsScreen({ navigation }) {
   const refusedEdits = useEditQueueStore((state) => state.edits).filter(
     (edit) => edit.refusal,
   );
+
+  // The toast that announces a refusal would cover the first card.
+  useEffect(hideToast, []);
 
   return (
     <Screen

@@ -36,6 +36,7 @@ export default function ArchivedClassesScreen({ navigation }) {
             icon={Archive}
             title={t("archive.emptyTitle")}
             message={t("archive.emptyMessage")}
+            action={{ label: t("common:goBack"), onPress: navigation.goBack }}
           />
         }
       />

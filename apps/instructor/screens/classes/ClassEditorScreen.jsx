@@ -13,6 +13,7 @@ export default function ClassEditorScreen({ route }) {
   if (!query.data) {
     return (
       <PlaceholderScreen
+        skeleton="form"
         header={<StackHeader title={t("editor.editTitle")} />}
         query={query}
       />

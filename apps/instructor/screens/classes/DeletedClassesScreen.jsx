@@ -21,7 +21,7 @@ import {
 } from "../../hooks/classes/useClassActions";
 import { useDeletedClasses } from "../../hooks/classes/useClasses";
 
-export default function DeletedClassesScreen() {
+export default function DeletedClassesScreen({ navigation }) {
   const { t } = useTranslation("classes");
   const query = useDeletedClasses();
   const restoreMutation = useRestoreDeletedClass();
@@ -91,6 +91,7 @@ export default function DeletedClassesScreen() {
             icon={Cloud}
             title={t("deleted.emptyTitle")}
             message={t("deleted.emptyMessage")}
+            action={{ label: t("common:goBack"), onPress: navigation.goBack }}
           />
         }
       />

@@ -15,7 +15,7 @@ import {
   useUnblockProfile,
 } from "../../hooks/community/useProfiles";
 
-export default function BlockedProfilesScreen() {
+export default function BlockedProfilesScreen({ navigation }) {
   const { t } = useTranslation("community");
   const query = useBlockedProfiles();
   const unblockMutation = useUnblockProfile();
@@ -53,6 +53,7 @@ export default function BlockedProfilesScreen() {
             icon={Ban}
             title={t("blocked.emptyTitle")}
             message={t("blocked.emptyMessage")}
+            action={{ label: t("common:goBack"), onPress: navigation.goBack }}
           />
         }
       />

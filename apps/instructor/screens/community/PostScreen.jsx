@@ -30,6 +30,7 @@ export default function PostScreen({ route }) {
   if (!hasQueryContent(query)) {
     return (
       <PlaceholderScreen
+        skeleton="cards"
         header={<StackHeader title={t("post.title")} />}
         query={query}
       />

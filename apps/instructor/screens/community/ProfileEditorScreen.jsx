@@ -46,7 +46,8 @@ export default function ProfileEditorScreen({ navigation }) {
   });
   const header = <StackHeader title={t("profile.edit")} />;
 
-  if (!profile) return <PlaceholderScreen header={header} query={query} />;
+  if (!profile)
+    return <PlaceholderScreen skeleton="form" header={header} query={query} />;
   return (
     <FormScreen form={form} header={header} submitLabel={t("common:save")}>
       <TextField

@@ -6,7 +6,7 @@ import PagedList from "../../components/PagedList";
 import { useRelatedProfiles } from "../../hooks/community/useProfiles";
 
 /** The followers of a profile, or the profiles that it follows. */
-export default function ProfileListScreen({ route }) {
+export default function ProfileListScreen({ navigation, route }) {
   const { t } = useTranslation("community");
   const { accountId, relation } = route.params;
   const query = useRelatedProfiles(accountId, relation);
@@ -25,6 +25,7 @@ export default function ProfileListScreen({ route }) {
             icon={Users}
             title={t("profileList.empty")}
             message={t("profileList.note")}
+            action={{ label: t("common:goBack"), onPress: navigation.goBack }}
           />
         }
       />

@@ -30,6 +30,7 @@ export default function ProfileScreen({ navigation, route }) {
   if (!hasQueryContent(profileQuery)) {
     return (
       <PlaceholderScreen
+        skeleton="cards"
         header={<StackHeader title={t("profile.title")} />}
         query={profileQuery}
       />

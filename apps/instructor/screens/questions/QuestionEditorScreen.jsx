@@ -19,7 +19,7 @@ export default function QuestionEditorScreen({ navigation, route }) {
   }
 
   if (questionId && !query.data) {
-    return <PlaceholderScreen header={header} query={query} />;
+    return <PlaceholderScreen skeleton="form" header={header} query={query} />;
   }
   return (
     <QuestionForm question={query.data} header={header} onSaved={handleSaved} />

@@ -106,6 +106,7 @@ export default function PendingRequestsScreen({ navigation, route }) {
             icon={UserCheck}
             title={t("requests.emptyTitle")}
             message={t("requests.emptyMessage")}
+            action={{ label: t("common:goBack"), onPress: navigation.goBack }}
           />
         }
       />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import StudentSearchList from "../../components/roster/StudentSearchList";
 import { useClass } from "../../hooks/classes/useClasses";
 
-export default function RemovedStudentsScreen({ route }) {
+export default function RemovedStudentsScreen({ navigation, route }) {
   const { t } = useTranslation("roster");
   const { classId } = route.params;
   const { data: classRecord } = useClass(classId);
@@ -23,6 +23,7 @@ export default function RemovedStudentsScreen({ route }) {
             icon={UserMinus}
             title={t("removed.emptyTitle")}
             message={t("removed.emptyMessage")}
+            action={{ label: t("common:goBack"), onPress: navigation.goBack }}
           />
         }
       />

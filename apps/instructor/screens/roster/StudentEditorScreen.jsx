@@ -11,6 +11,7 @@ export default function StudentEditorScreen({ route }) {
   if (studentId && !query.data) {
     return (
       <PlaceholderScreen
+        skeleton="form"
         header={<StackHeader title={t("editor.editTitle")} />}
         query={query}
       />

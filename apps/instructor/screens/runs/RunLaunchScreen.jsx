@@ -20,5 +20,5 @@ export default function RunLaunchScreen({ route }) {
       />
     );
   }
-  return <PlaceholderScreen query={query} header={header} />;
+  return <PlaceholderScreen skeleton="cards" query={query} header={header} />;
 }

@@ -1,5 +1,4 @@
 import {
-  formatDate,
   hasQueryContent,
   joinDetails,
   NoResults,
@@ -18,6 +17,7 @@ import QuestionResultCard from "../../components/runs/QuestionResultCard";
 import ResultsSummary from "../../components/runs/ResultsSummary";
 import StudentResultRow from "../../components/runs/StudentResultRow";
 import { useRunResults } from "../../hooks/runs/useRunResults";
+import { useRunStartText } from "../../hooks/runs/useRunStartText";
 import { getStudentSearchText } from "../../utils/getStudentSearchText";
 import { getLatestRounds } from "../../utils/runState";
 
@@ -30,6 +30,7 @@ export default function RunResultsScreen({ route }) {
   const query = useRunResults(runId);
   const results = hasQueryContent(query) ? query.data : undefined;
   const run = results?.run;
+  const startText = useRunStartText(run);
   const search = useSearch(results?.items, getStudentSearchText);
   const [selectedView, setSelectedView] = useState(null);
   const view =
@@ -68,10 +69,7 @@ export default function RunResultsScreen({ route }) {
       header={
         <StackHeader
           title={run?.title ?? t("results.title")}
-          subtitle={
-            run &&
-            joinDetails(formatDate(run.startedAt, "dateTime"), run.className)
-          }
+          subtitle={run && joinDetails(startText, run.className)}
           actions={canDelete && <DeleteRunButton run={run} />}
         />
       }

@@ -12,7 +12,7 @@ export default function SessionSettingsScreen({ route }) {
   );
 
   if (!hasQueryContent(query)) {
-    return <PlaceholderScreen query={query} header={header} />;
+    return <PlaceholderScreen skeleton="form" query={query} header={header} />;
   }
   return <SessionSettingsForm header={header} session={query.data} />;
 }

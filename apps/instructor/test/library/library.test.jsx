@@ -104,6 +104,26 @@ test("the picker adds a bank question to a new activity", async () => {
   ).toBeOnTheScreen();
 });
 
+test("editing only a question leaves the activity editor with nothing to discard", async () => {
+  const prompt = "Which organelle makes ATP?";
+  const activity = await openActivity();
+  await pressButton("Edit activity");
+  await pressButton("Edit question 1");
+  await fireEvent.changeText(await screen.findByLabelText("Question"), prompt);
+  stubServer.setResponse("updateQuestion", { ...questionDetail, prompt });
+  stubServer.setResponse("getActivity", {
+    ...activity,
+    questions: [{ ...questionContent, prompt }],
+  });
+  await pressButton("Save question");
+  await screen.findByText(`1. ${prompt}`);
+  await screen.findByText(prompt, { includeHiddenElements: true });
+
+  await pressButton("Back");
+
+  expect(await screen.findByText(prompt)).toBeOnTheScreen();
+});
+
 test("a public draft is not published before the answer key warning is confirmed", async () => {
   await openActivity({
     classId: null,

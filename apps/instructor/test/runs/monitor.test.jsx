@@ -60,6 +60,29 @@ test("the menu has no link to the open question's results, which show its key", 
   expect(screen.queryAllByText("Question 1 · Open")).toHaveLength(0);
 });
 
+test("a question of the overview opens when it is pressed", async () => {
+  const unopenedTimes = { openedAt: null, closesAt: null };
+  await renderMonitor({
+    currentQuestionIndex: null,
+    questions: [
+      buildQuestionResult(unopenedTimes),
+      buildQuestionResult({
+        ...unopenedTimes,
+        questionIndex: 1,
+        prompt: "Which makes proteins?",
+      }),
+    ],
+  });
+
+  await pressButton(/Which makes proteins/);
+
+  await waitFor(() =>
+    expect(stubServer.getRequests("openRunQuestion")).toMatchObject([
+      { params: { questionIndex: "1" } },
+    ]),
+  );
+});
+
 test("an answer event updates the counter without a request", async () => {
   await renderMonitor();
   stubServer.setResponse("getRun", () => new Promise(() => {}));

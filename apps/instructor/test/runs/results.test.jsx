@@ -7,6 +7,7 @@ import {
   buildRun,
 } from "../../../../dev/jest/runFixtures";
 import { pressButton, stubServer } from "../../../../dev/jest/screenTest";
+import { classRecord } from "../classes/classFixtures";
 import { buildQuestionResult, renderRunScreen } from "./renderRunScreen";
 
 const run = buildRun({ endedAt: SERVER_TIME });
@@ -57,6 +58,17 @@ test("a student search does not hide the summary of the Questions view", async (
   await pressButton("Questions", "radio");
 
   expect(screen.queryAllByText("Took part")).toHaveLength(1);
+});
+
+test("the header shows the start time in the class's time zone", async () => {
+  stubServer.setResponse("getClass", {
+    ...classRecord,
+    timeZone: "Pacific/Marquesas",
+  });
+
+  await renderResults();
+
+  expect(await screen.findByText(/12:30.*Biology 101/)).toBeOnTheScreen();
 });
 
 test("an assistant has no delete action", async () => {

@@ -24,11 +24,16 @@ export const activityFormSchema = object({
     }),
 });
 
+/** Keeps the fields that the editor shows, so that a bank question equals the activity's copy of it. */
+export function toFormQuestion({ id, type, prompt }) {
+  return { id, type, prompt };
+}
+
 export function getActivityFormValues(activity, defaultClassId = null) {
   return {
     kind: activity?.kind ?? "quiz",
     title: activity?.title ?? "",
-    questions: activity?.questions ?? [],
+    questions: activity?.questions.map(toFormQuestion) ?? [],
     classId: activity ? activity.classId : defaultClassId,
     secondsPerQuestion: String(activity?.secondsPerQuestion ?? 30),
     checkedInOnly: activity?.checkedInOnly ?? false,

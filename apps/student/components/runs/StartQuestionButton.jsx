@@ -10,7 +10,7 @@ export default function StartQuestionButton({ state }) {
   const { t } = useTranslation("runs");
   const navigation = useNavigation();
   const { run, question, nextQuestionIndex } = state;
-  const startQuestion = useStartQuestion(run.id);
+  const startMutation = useStartQuestion(run.id);
 
   if (nextQuestionIndex === null) {
     return <Button label={t("common:done")} onPress={navigation.goBack} />;
@@ -18,15 +18,16 @@ export default function StartQuestionButton({ state }) {
   return (
     <>
       <FormError
-        message={startQuestion.error && getErrorMessage(startQuestion.error)}
+        message={startMutation.error && getErrorMessage(startMutation.error)}
       />
       <Button
-        icon={question ? ArrowRight : Play}
+        icon={!question && Play}
+        trailingIcon={question && ArrowRight}
         label={
           question ? t("selfPaced.next") : t(`selfPaced.start.${run.kind}`)
         }
-        isLoading={startQuestion.isPending}
-        onPress={() => startQuestion.mutate(nextQuestionIndex)}
+        isLoading={startMutation.isPending}
+        onPress={() => startMutation.mutate(nextQuestionIndex)}
       />
     </>
   );

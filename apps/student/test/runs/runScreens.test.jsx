@@ -138,6 +138,48 @@ test("a stored answer triggers the success haptic", async () => {
   expect(haptics.notifySuccess).toHaveBeenCalledTimes(1);
 });
 
+test("a rating question submits the chosen rating", async () => {
+  stubServer.setResponse("createResponse", buildResponse(1));
+  await renderOpenQuestion({
+    question: buildQuestion({ type: "rating", choices: [] }),
+  });
+
+  await pressButton("4 out of 5", "radio");
+  await pressButton("Submit answer");
+
+  await screen.findByText("Answer submitted");
+  expect(stubServer.getRequests("createResponse")[0].body.answer).toEqual({
+    rating: 4,
+  });
+});
+
+test("a self-paced run shows its first question after Start quiz", async () => {
+  const run = buildRun({
+    pacing: "self_paced",
+    closesAt: "2031-03-04T10:00:00.000Z",
+  });
+  setInitialLink(run);
+  stubServer.setResponse(
+    "getCurrentQuestion",
+    buildStudentState({
+      run,
+      question: null,
+      deadline: null,
+      nextQuestionIndex: 0,
+    }),
+  );
+  stubServer.setResponse("startRunQuestion", () => {
+    const state = buildStudentState({ run });
+    stubServer.setResponse("getCurrentQuestion", state);
+    return state;
+  });
+  await renderApp(App);
+
+  await pressButton("Start quiz");
+
+  expect(await screen.findByText(PROMPT)).toBeOnTheScreen();
+});
+
 test("a network error keeps the selected choice", async () => {
   stubServer.setNetworkError("createResponse");
   await renderOpenQuestion();
