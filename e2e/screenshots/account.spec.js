@@ -8,9 +8,18 @@ import {
   openAccount,
   submitSignIn,
 } from "../support/accountActions.js";
-import { fillField, pressButton } from "../support/actions.js";
-import { test } from "../support/fixtures.js";
-import { captureLoadStates, captureWithText } from "../support/screenshots.js";
+import {
+  confirmDialog,
+  fillField,
+  getVisibleText,
+  pressButton,
+} from "../support/actions.js";
+import { expect, test } from "../support/fixtures.js";
+import {
+  captureLoadStates,
+  captureScreen,
+  captureWithText,
+} from "../support/screenshots.js";
 
 const LONG_NAME =
   "Maria de los Ángeles Fernández-Villanueva y Montenegro-Okafor";
@@ -18,6 +27,7 @@ const LONG_NAME =
 for (const appName of ["instructor", "student"]) {
   test(`${appName} sign-in and sign-up`, async ({ openApp }) => {
     const page = await openApp(appName);
+    await captureWithText(page, `${appName}-sign-in`, "Forgot password?");
     await pressButton(page, "Sign in");
     await captureWithText(
       page,
@@ -54,6 +64,14 @@ test("password reset", async ({ app, openApp }) => {
   await captureWithText(page, "instructor-reset-password", "Choose a password");
 });
 
+test("instructor drawer", async ({ app, openApp }) => {
+  const account = await createAccount(app, { displayName: LONG_NAME });
+  const page = await openApp("instructor", account);
+  await pressButton(page, "Open menu");
+  await expect(getVisibleText(page, "Sign out")).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, "instructor-drawer");
+});
+
 test("student account settings", async ({ app, openApp }) => {
   const account = await createAccount(app, {
     displayName: LONG_NAME,
@@ -64,7 +82,10 @@ test("student account settings", async ({ app, openApp }) => {
   await captureWithText(page, "student-account", "Settings");
   await pressButton(page, "Edit name");
   await captureWithText(page, "student-edit-name", "Full name");
+  await fillField(page, "Full name", "Maria Fernández");
   await pressButton(page, "Back");
+  await captureScreen(page, "student-discard-changes");
+  await confirmDialog(page, "Discard");
   await pressButton(page, "Sign out");
   await captureWithText(page, "student-sign-out", "Sign out?");
   await pressButton(page, "Cancel");

@@ -152,5 +152,6 @@ test("upgrade prompt with the comparison and a failed purchase", async ({
     page,
     "instructor-upgrade-failed",
     /^The purchase didn't go through/,
+    { hasToast: true },
   );
 });

@@ -71,7 +71,7 @@ test("PDF export progress and failure", async ({ app, openApp }) => {
   await expect(page.getByRole("button", { name: "Retry" })).toBeInViewport({
     ratio: 1,
   });
-  await captureScreen(page, "instructor-pdf-export-failed");
+  await captureScreen(page, "instructor-pdf-export-failed", { hasToast: true });
 });
 
 test("gradebook export", async ({ app, openApp }) => {

@@ -145,6 +145,7 @@ test("post", async ({ app, openApp }) => {
     page,
     "content-report-sent",
     "Report sent. Thank you.",
+    { hasToast: true },
   );
 });
 

@@ -76,7 +76,7 @@ test("question bank", async ({ app, openApp }) => {
   await captureScrolledToText(
     page,
     "questions-offline",
-    "You're offline. Showing saved data.",
+    "You're offline. Only saved data is shown.",
   );
 });
 

@@ -1,7 +1,7 @@
 import { createTestScenario } from "../../server/test/operations/testScenario.js";
 import { requestJson } from "../../server/test/support/requests.js";
 import { test } from "../support/fixtures.js";
-import { captureLoadStates } from "../support/screenshots.js";
+import { captureLoadStates, captureWithText } from "../support/screenshots.js";
 
 const CLASS = /^Biology 101/;
 const RUN = /^Cell structure check/;
@@ -41,6 +41,16 @@ const SCREENS = [
     /rounds$/,
     [...RUN_HISTORY, RUN, "Questions", /labeled 1/],
   ],
+  [
+    "instructor-monitor",
+    /runs\/[^/]+$/,
+    [CLASS, "Activities", /^Cell structure check.*Open/],
+  ],
+  [
+    "instructor-question-picker",
+    /questions\?/,
+    [CLASS, "Activities", "New activity", "From bank"],
+  ],
   ["instructor-followers", /followers/, [...OWN_PROFILE, /follower/i]],
   [
     "instructor-blocked",
@@ -49,6 +59,11 @@ const SCREENS = [
   ],
   ["student-attendance", /attendance$/, [CLASS]],
   ["student-activities", /own-runs/, [CLASS, "Activities"]],
+  [
+    "student-run-review",
+    /review$/,
+    [CLASS, "Activities", /^Cell structure check.*Quiz · \w{3},/],
+  ],
 ];
 
 async function pressControls(page, names) {
@@ -82,3 +97,19 @@ for (const [name, urlPattern, controlNames] of SCREENS) {
     });
   });
 }
+
+test("error boundary", async ({ app, openApp }) => {
+  const { actors } = await createTestScenario(app);
+  const page = await openApp("instructor", actors.owner);
+  await page.route(/classes\?archived=true/, (route) =>
+    route.fulfill({ json: { items: [null] } }),
+  );
+  // React logs the rendering error that this test causes.
+  await page.evaluate(() => {
+    console.error = () => {};
+  });
+
+  await pressControls(page, ["Open menu", "Archived classes"]);
+
+  await captureWithText(page, "instructor-crash", "Something went wrong");
+});

@@ -123,7 +123,7 @@ test("live session", async ({ app, openApp }) => {
   await captureWithText(
     page,
     "instructor-live-session-online",
-    "1 student asked to join",
+    "1 student is waiting to join",
   );
   await setAirplaneMode(page, true);
   await page.reload();

@@ -54,9 +54,9 @@ export async function createSampleQuestions(app, owner) {
 }
 
 /** Captures the instructor screen `name` once `text` is in view. */
-export async function captureScrolledToText(page, name, text) {
+export async function captureScrolledToText(page, name, text, options) {
   const locator = getVisibleText(page, text).last();
   await locator.scrollIntoViewIfNeeded();
   await expect(locator).toBeInViewport();
-  await captureScreen(page, `instructor-${name}`);
+  await captureScreen(page, `instructor-${name}`, options);
 }

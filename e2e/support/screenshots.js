@@ -23,6 +23,8 @@ async function expectNoSeriousViolations(page, name) {
   expect.soft(descriptions, `axe-core violations in ${name}`).toEqual([]);
 }
 
+const VISIBLE_TOAST =
+  '[data-testid="toastAnimatedContainer"] > :not([aria-hidden="true"])';
 const LARGE_TEXT_PROJECT = "430-large-text";
 
 /** Runs in the page. Approximates a phone's 200% text setting, with the size cap of the `Text` component. */
@@ -44,8 +46,12 @@ function doubleTextSize() {
   }
 }
 
-/** Checks the page with axe-core and saves `screenshots/<project>/<name>.png`. */
-export async function captureScreen(page, name) {
+/**
+ * Checks the page with axe-core and saves `screenshots/<project>/<name>.png`.
+ * Unless `hasToast` is set, it first waits for a toast to expire, because one covers the top of the screen.
+ */
+export async function captureScreen(page, name, { hasToast = false } = {}) {
+  if (!hasToast) await expect(page.locator(VISIBLE_TOAST)).toHaveCount(0);
   const projectName = test.info().project.name;
   if (projectName === LARGE_TEXT_PROJECT) await page.evaluate(doubleTextSize);
   await expectNoSeriousViolations(page, name);
@@ -55,9 +61,9 @@ export async function captureScreen(page, name) {
 }
 
 /** Captures the screen once `text` is visible. */
-export async function captureWithText(page, name, text) {
+export async function captureWithText(page, name, text, options) {
   await expectText(page, text);
-  await captureScreen(page, name);
+  await captureScreen(page, name, options);
 }
 
 async function restartWithoutCache(page) {
