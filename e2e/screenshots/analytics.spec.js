@@ -72,9 +72,7 @@ test("analytics of a term", async ({ app, openApp }) => {
   await pressButton(page, "Back");
 
   await setAirplaneMode(page, true);
-  await expect(
-    getVisibleText(page, /Only saved data is shown/).last(),
-  ).toBeVisible();
+  await expect(getVisibleText(page, /Saved data only/).last()).toBeVisible();
   await captureAfterText(page, "All dates", "analytics-offline");
 });
 

@@ -74,7 +74,7 @@ test("student class list and class screen", async ({ app, openApp }) => {
   await captureWithText(
     page,
     "student-classes-offline",
-    "You're offline. Only saved data is shown.",
+    "You're offline. Saved data only.",
   );
 });
 

@@ -76,7 +76,7 @@ test("question bank", async ({ app, openApp }) => {
   await captureScrolledToText(
     page,
     "questions-offline",
-    "You're offline. Only saved data is shown.",
+    "You're offline. Saved data only.",
   );
 });
 

@@ -66,6 +66,7 @@ export { default as commonLocale } from "./locales/en/common.json";
 export { closeDialog, confirmAction } from "./stores/dialogStore";
 export * from "./utils/format";
 export { getErrorMessage } from "./utils/getErrorMessage";
+export { getFormMessage } from "./utils/getFormMessage";
 export { hasQueryContent } from "./utils/hasQueryContent";
 export { resolveTimeZone } from "./utils/resolveTimeZone";
 export * from "./utils/toasts";

@@ -10,7 +10,9 @@ export default function AccountHeader() {
       <Avatar name={displayName} size="large" />
       <View style={styles.texts}>
         <Text variant="subtitle">{displayName}</Text>
-        <Text variant="caption">{email}</Text>
+        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
       </View>
     </Row>
   );

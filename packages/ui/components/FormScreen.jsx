@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { theme } from "../constants/theme";
 import { useDiscardConfirmation } from "../hooks/useDiscardConfirmation";
+import { getFormMessage } from "../utils/getFormMessage";
 import Button from "./Button";
 import FormError from "./FormError";
 import Screen from "./Screen";
@@ -24,13 +25,10 @@ export default function FormScreen({
 }) {
   const { t } = useTranslation("common");
   useDiscardConfirmation(form.dirty && !form.isSubmitting && !canDiscard);
-  const hasInvalidFields = form.submitCount > 0 && !form.isValid;
 
   const footer = (
     <>
-      <FormError
-        message={hasInvalidFields ? t("validation.summary") : form.status}
-      />
+      <FormError message={getFormMessage(form)} />
       <Button
         label={submitLabel}
         icon={submitIcon}

@@ -94,7 +94,11 @@ const styles = StyleSheet.create({
     paddingTop: CENTER_RISE,
     pointerEvents: "box-none",
   },
-  bar: { flexDirection: "row", backgroundColor: theme.colors.brand },
+  bar: {
+    flexDirection: "row",
+    paddingHorizontal: theme.spacing.xs,
+    backgroundColor: theme.colors.brand,
+  },
   tab: {
     flex: 1,
     alignItems: "center",
@@ -106,7 +110,7 @@ const styles = StyleSheet.create({
   selectedLabel: { fontFamily: theme.fonts.bold },
   indicator: { width: 22, height: 3, borderRadius: theme.radius.round },
   selectedIndicator: { backgroundColor: theme.colors.accent },
-  centerGap: { width: CENTER_DIAMETER - theme.spacing.md },
+  centerGap: { width: CENTER_DIAMETER - theme.spacing.xl },
   centerRing: {
     position: "absolute",
     top: 0,

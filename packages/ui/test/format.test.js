@@ -24,3 +24,7 @@ test("formatDate uses the device's zone for an unknown time zone", () => {
     formatDate(TIME, "time"),
   );
 });
+
+test("formatDate keeps the month and day on one line", () => {
+  expect(formatDate(TIME, "date", "UTC")).not.toContain(" ");
+});

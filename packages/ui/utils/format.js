@@ -4,6 +4,7 @@ import { MS_PER_MINUTE } from "../constants/time";
 import { resolveTimeZone } from "./resolveTimeZone";
 
 const MISSING_VALUE = "–";
+const NO_BREAK_SPACE = "\u00a0";
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -54,7 +55,9 @@ export function formatScore(score) {
  * @param {string} [timeZone] Defaults to the device's zone.
  */
 export function formatDate(time, style, timeZone) {
-  return getDateFormat(style, timeZone).format(new Date(time));
+  const text = getDateFormat(style, timeZone).format(new Date(time));
+  // A line breaks only after a comma, never inside "Jan 6" or "11:59 PM".
+  return text.replace(/([^,]) /g, `$1${NO_BREAK_SPACE}`);
 }
 
 /** Formats the time elapsed since `time`, or its date after one day. */

@@ -2,6 +2,7 @@ import {
   Button,
   Card,
   FormError,
+  getFormMessage,
   Icon,
   OptionCard,
   Screen,
@@ -105,7 +106,7 @@ export default function ApprovalForm({ classId, request }) {
         offlineMessage={t("common:offlineFormBanner")}
         footer={
           <>
-            <FormError message={form.status} />
+            <FormError message={getFormMessage(form)} />
             {target?.id && (
               <Text variant="caption" align="center" numberOfLines={2}>
                 {t("review.selected", { name: target.name })}

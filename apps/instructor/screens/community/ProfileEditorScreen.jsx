@@ -46,8 +46,9 @@ export default function ProfileEditorScreen({ navigation }) {
   });
   const header = <StackHeader title={t("profile.edit")} />;
 
-  if (!profile)
+  if (!profile) {
     return <PlaceholderScreen skeleton="form" header={header} query={query} />;
+  }
   return (
     <FormScreen form={form} header={header} submitLabel={t("common:save")}>
       <TextField
