@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createCommunityFixture } from "../support/communityFixture.js";
+import {
+  createCommunityFixture,
+  createFollowFixture,
+} from "../support/communityFixture.js";
 import { createAccount } from "../support/factories.js";
 import { createComment } from "../support/libraryFactories.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
@@ -11,16 +14,6 @@ function getOwnProfile(app, account) {
 
 function getIds(items) {
   return items.map((item) => item.id);
-}
-
-async function createFollowFixture(t) {
-  const fixture = await createCommunityFixture(t);
-  await requestJson(
-    fixture.app,
-    fixture.viewer,
-    `PUT /community/follows/${fixture.author.id}`,
-  );
-  return fixture;
 }
 
 test("a block hides the author's posts from the feed", async (t) => {

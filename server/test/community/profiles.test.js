@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createCommunityFixture } from "../support/communityFixture.js";
+import {
+  createCommunityFixture,
+  createFollowFixture,
+} from "../support/communityFixture.js";
 import { createAccount } from "../support/factories.js";
 import { createComment } from "../support/libraryFactories.js";
 import { assertError, requestJson, sendRequest } from "../support/requests.js";
@@ -41,16 +44,6 @@ test("a comment makes its author's profile visible", async (t) => {
 
   assert.equal(profile.displayName, viewer.displayName);
 });
-
-async function createFollowFixture(t) {
-  const fixture = await createCommunityFixture(t);
-  await requestJson(
-    fixture.app,
-    fixture.viewer,
-    `PUT /community/follows/${fixture.author.id}`,
-  );
-  return fixture;
-}
 
 test("a repeated follow counts once", async (t) => {
   const { app, author, viewer } = await createFollowFixture(t);

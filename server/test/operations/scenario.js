@@ -111,7 +111,7 @@ async function createLecture(app, { classRecord, now, expiresAt }) {
   return { session, liveRun, selfPacedRun };
 }
 
-async function createDisplay(app, values) {
+async function insertDisplay(app, values) {
   const authToken = generateToken();
   const display = await insertRow(app, "displays", {
     tokenHash: hashToken(authToken),
@@ -138,7 +138,7 @@ export async function createScenario(app, { owner, classRecord }) {
 
   const actors = {
     anonymous: null,
-    display: await createDisplay(app, {
+    display: await insertDisplay(app, {
       classId,
       sessionId: session.id,
       pairedAt: now,
@@ -173,7 +173,7 @@ export async function createScenario(app, { owner, classRecord }) {
     selfPacedRun,
     invite,
     unlinkedStudent: await createStudent(app, classRecord),
-    unpairedDisplay: await createDisplay(app, { expiresAt }),
+    unpairedDisplay: await insertDisplay(app, { expiresAt }),
     reportUrl: new URL(
       createSignedUrl(app.context, {
         fileKey,

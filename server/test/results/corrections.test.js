@@ -5,20 +5,10 @@ import { assertError } from "../support/requests.js";
 import {
   INCORRECT_ANSWER,
   QUESTIONS_BY_TYPE,
+  createClosedQuestion,
   createLiveRun,
 } from "../support/runFactories.js";
 import { createTestApp } from "../support/testApp.js";
-
-async function createClosedQuestion(
-  app,
-  { answer = INCORRECT_ANSWER, ...options } = {},
-) {
-  const fixture = await createLiveRun(app, options);
-  const { client, student } = fixture;
-  await client.submitAnswer(student, await client.openQuestion(), answer);
-  await client.closeQuestion();
-  return fixture;
-}
 
 const TEXT_QUESTION = {
   questions: [QUESTIONS_BY_TYPE.short_text],

@@ -2,19 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createClass, createStudent } from "../support/factories.js";
 import { assertError } from "../support/requests.js";
-import { INCORRECT_ANSWER, createLiveRun } from "../support/runFactories.js";
+import { createClosedQuestion } from "../support/runFactories.js";
 import { createTestApp } from "../support/testApp.js";
-
-async function createClosedQuestion(
-  app,
-  { answer = INCORRECT_ANSWER, ...options } = {},
-) {
-  const fixture = await createLiveRun(app, options);
-  const { client, student } = fixture;
-  await client.submitAnswer(student, await client.openQuestion(), answer);
-  await client.closeQuestion();
-  return fixture;
-}
 
 test("an excused student has no score", async (t) => {
   const { app } = await createTestApp(t);

@@ -26,3 +26,14 @@ export async function createCommunityFixture(t) {
       database.execute("DELETE FROM accounts WHERE id = $1", [account.id]),
   };
 }
+
+/** A community fixture whose viewer follows the author. */
+export async function createFollowFixture(t) {
+  const fixture = await createCommunityFixture(t);
+  await requestJson(
+    fixture.app,
+    fixture.viewer,
+    `PUT /community/follows/${fixture.author.id}`,
+  );
+  return fixture;
+}

@@ -183,3 +183,15 @@ export async function countResponses(app) {
   );
   return row.count;
 }
+
+/** A live run whose first question was closed after the student's `answer`. */
+export async function createClosedQuestion(
+  app,
+  { answer = INCORRECT_ANSWER, ...options } = {},
+) {
+  const fixture = await createLiveRun(app, options);
+  const { client, student } = fixture;
+  await client.submitAnswer(student, await client.openQuestion(), answer);
+  await client.closeQuestion();
+  return fixture;
+}

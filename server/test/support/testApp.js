@@ -5,7 +5,7 @@ import { generateToken } from "../../src/lib/secrets.js";
 import { clearDatabase, createTemporaryDatabase } from "./databases.js";
 import { createTestClock } from "./testClock.js";
 
-// node:test runs each file in its own process, so this state is per test file.
+// Every test of the process shares this database and app.
 const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
 const config = loadConfig({
   DATABASE_URL: databaseUrl,
@@ -32,7 +32,7 @@ after(async () => {
 });
 
 /**
- * Returns a listening app on this file's database, which is emptied after test `t`.
+ * Returns a listening app on the shared database, which is emptied after test `t`.
  * With `overrides` (arguments of `buildApp`, or `{}`) the app is a new instance on the same database.
  * Periodic jobs run only through `app.context.scheduler.runJob(name)`.
  */
