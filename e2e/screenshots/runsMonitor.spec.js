@@ -150,7 +150,7 @@ test("self-paced run", async ({ app, openApp }) => {
     `${new Date().getFullYear() + 1}-03-01`,
   );
   await pressButton(page, "Save");
-  await expect(getVisibleText(page, /^Closes .*Mar 1/)).toBeVisible();
+  await expect(getVisibleText(page, /^Closes .*Mar\s1/)).toBeVisible();
   await pressButton(page, "Back");
   await captureWithText(page, "instructor-activity-open-run", "Run live");
   await pressButton(page, "Back");

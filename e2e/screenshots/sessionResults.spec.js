@@ -5,6 +5,7 @@ import {
   postEdit,
 } from "../../server/test/support/sessionFactories.js";
 import {
+  getToast,
   getVisibleText,
   pressButton,
   setAirplaneMode,
@@ -74,7 +75,7 @@ test("unsent and refused edits", async ({ app, openApp }) => {
     { status: "late", note: "Came at half past" },
   );
   await setAirplaneMode(page, false);
-  await page.getByRole("button", { name: "Review" }).first().click();
+  await pressButton(getToast(page), "Review");
   await captureWithText(page, "instructor-refused-edits-conflict", "Use mine");
   await requestJson(app, owner, `DELETE /sessions/${session.id}`);
   await pressButton(page, "Use mine");

@@ -41,6 +41,13 @@ export async function setAirplaneMode(page, isEnabled) {
   );
 }
 
+/** Matches nothing while no toast is shown. */
+export function getToast(page) {
+  return page
+    .getByTestId("toastAnimatedContainer")
+    .locator('> :not([aria-hidden="true"])');
+}
+
 export function confirmDialog(page, label) {
   return pressButton(page.getByRole("alertdialog"), label);
 }

@@ -1,6 +1,11 @@
 import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
-import { expectText, getVisibleText, setAirplaneMode } from "./actions.js";
+import {
+  expectText,
+  getToast,
+  getVisibleText,
+  setAirplaneMode,
+} from "./actions.js";
 import { expect, test } from "./fixtures.js";
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
@@ -23,8 +28,6 @@ async function expectNoSeriousViolations(page, name) {
   expect.soft(descriptions, `axe-core violations in ${name}`).toEqual([]);
 }
 
-const VISIBLE_TOAST =
-  '[data-testid="toastAnimatedContainer"] > :not([aria-hidden="true"])';
 const LARGE_TEXT_PROJECT = "430-large-text";
 
 /** Runs in the page. Approximates a phone's 200% text setting, with the size cap of the `Text` component. */
@@ -51,7 +54,7 @@ function doubleTextSize() {
  * Unless `hasToast` is set, it first waits for a toast to expire, because one covers the top of the screen.
  */
 export async function captureScreen(page, name, { hasToast = false } = {}) {
-  if (!hasToast) await expect(page.locator(VISIBLE_TOAST)).toHaveCount(0);
+  if (!hasToast) await expect(getToast(page)).toHaveCount(0);
   const projectName = test.info().project.name;
   if (projectName === LARGE_TEXT_PROJECT) await page.evaluate(doubleTextSize);
   await expectNoSeriousViolations(page, name);

@@ -12,6 +12,7 @@ import {
   postEdit,
 } from "../../server/test/support/sessionFactories.js";
 import {
+  getToast,
   getVisibleText,
   pressButton,
   setAirplaneMode,
@@ -113,7 +114,7 @@ test("an offline edit that conflicts is applied after Use mine", async ({
     { status: "late" },
   );
   await setAirplaneMode(page, false);
-  await page.getByRole("button", { name: "Review" }).first().click();
+  await pressButton(getToast(page), "Review");
   await expect(getVisibleText(page, "Jonas Weber")).toBeVisible();
 
   await pressButton(page, "Use mine");

@@ -18,7 +18,9 @@ export default function RefusedEditsScreen({ navigation }) {
   );
 
   // The toast that announces a refusal would cover the first card.
-  useEffect(hideToast, []);
+  useEffect(() => {
+    if (refusedEdits.length > 0) hideToast();
+  }, [refusedEdits.length]);
 
   return (
     <Screen
